@@ -1,0 +1,1 @@
+"""API server and staff console for the Dzifa shop."""

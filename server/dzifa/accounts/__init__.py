@@ -1,0 +1,1 @@
+"""Customer profiles, sign-in codes and sessions."""

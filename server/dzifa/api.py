@@ -1,0 +1,43 @@
+"""The JSON API's routes. `python -m dzifa.api` prints their OpenAPI document."""
+
+import json
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from dzifa.accounts.router import router as accounts_router
+from dzifa.catalog.router import router as catalog_router
+from dzifa.orders.router import router as orders_router
+from dzifa.staff.router import router as staff_router
+from dzifa.web.error_handlers import COMMON_ERROR_RESPONSES, register_error_handlers
+from dzifa.web.health import router as health_router
+
+ROUTERS = (
+    catalog_router,
+    orders_router,
+    accounts_router,
+    health_router,
+    staff_router,
+)
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Dzifa",
+        version="1.0.0",
+        lifespan=lifespan,
+        responses=COMMON_ERROR_RESPONSES,
+        # Function names become operation ids, and so the names of the app's generated hooks.
+        generate_unique_id_function=lambda route: route.name,
+        # Both documentation pages load scripts from a CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api
+
+
+if __name__ == "__main__":
+    print(json.dumps(create_api().openapi(), indent=2))

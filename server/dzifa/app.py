@@ -1,0 +1,46 @@
+"""Assembly of the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from dzifa.api import create_api
+from dzifa.config import Settings, load_settings
+from dzifa.database import Database
+from dzifa.logs import configure_logging
+from dzifa.media.static_files import ImmutableStaticFiles
+from dzifa.media.urls import MEDIA_URL_PREFIX
+from dzifa.senders.interfaces import Senders
+from dzifa.senders.sms import HttpSmsSender
+from dzifa.web.body_limit import BodyLimitMiddleware
+from dzifa.web.etag import ETagMiddleware
+
+
+def create_app(settings: Settings, senders: Senders) -> FastAPI:
+    database = Database(settings.database_url.get_secret_value())
+
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        yield
+        await database.aclose()
+
+    app = create_api(lifespan=manage_resources)
+    app.state.settings = settings
+    app.state.senders = senders
+    app.state.database = database
+
+    settings.media_root.mkdir(parents=True, exist_ok=True)
+    app.mount(MEDIA_URL_PREFIX, ImmutableStaticFiles(directory=settings.media_root))
+
+    app.add_middleware(ETagMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    return app
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = load_settings()
+    return create_app(settings, Senders(sms=HttpSmsSender(settings)))

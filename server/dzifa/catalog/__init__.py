@@ -1,0 +1,1 @@
+"""Categories, products, bundles and showrooms."""

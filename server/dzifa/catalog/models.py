@@ -1,0 +1,103 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, Computed, FetchedValue, ForeignKey, Index, Numeric, text
+from sqlalchemy.dialects.postgresql import TSVECTOR
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from dzifa.database import ActiveFlag, Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
+from dzifa.media.urls import get_thumbnail_url
+from dzifa.schemas import MAX_PRICE_PESEWAS
+
+Centimetres = Annotated[float, mapped_column(Numeric(7, 2, asdecimal=False))]
+
+
+class Availability(StrEnum):
+    IN_STOCK = "in_stock"
+    LOW_STOCK = "low_stock"
+    OUT_OF_STOCK = "out_of_stock"
+
+
+class Category(Base):
+    __tablename__ = "categories"
+
+    id: Mapped[UuidKey]
+    name: Mapped[str]
+    slug: Mapped[str] = mapped_column(unique=True)
+    sort: Mapped[int] = mapped_column(server_default="0")
+    image_url: Mapped[str | None]
+    active: Mapped[ActiveFlag]
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return get_thumbnail_url(self.image_url)
+
+
+class Product(Base):
+    __tablename__ = "products"
+    __table_args__ = (
+        CheckConstraint(f"price_pesewas BETWEEN 0 AND {MAX_PRICE_PESEWAS}", name="price_range"),
+        CheckConstraint("stock_qty >= 0", name="stock_not_negative"),
+        CheckConstraint("least(width_cm, depth_cm, height_cm) > 0", name="dimensions_positive"),
+        CheckConstraint("array_position(tags || image_urls, NULL) IS NULL", name="no_null_items"),
+        Index(None, "category_id", "price_pesewas", "id"),
+        Index(None, "category_id", "created_at", "id"),
+        Index(None, "price_pesewas", "id"),
+        Index(None, "created_at", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
+    )
+    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
+
+    id: Mapped[UuidKey]
+    sku: Mapped[str] = mapped_column(
+        unique=True, server_default=text("('DZ-' || upper(right(gen_random_uuid()::text, 12)))")
+    )
+    category_id: Mapped[UUID] = mapped_column(ForeignKey("categories.id"))
+    name: Mapped[str]
+    description: Mapped[str] = mapped_column(server_default="")
+    price_pesewas: Mapped[PesewasColumn]
+    # Units free to sell: open orders are already subtracted.
+    stock_qty: Mapped[int] = mapped_column(server_default="0")
+    availability: Mapped[Availability] = mapped_column(
+        create_enum_type(Availability),
+        Computed(
+            "CASE WHEN stock_qty = 0 THEN 'out_of_stock' "
+            "WHEN stock_qty <= 3 THEN 'low_stock' ELSE 'in_stock' END",
+            persisted=True,
+        ),
+    )
+    width_cm: Mapped[Centimetres | None]
+    depth_cm: Mapped[Centimetres | None]
+    height_cm: Mapped[Centimetres | None]
+    materials: Mapped[str | None]
+    tags: Mapped[list[str]] = mapped_column(server_default="{}")
+    image_urls: Mapped[list[str]] = mapped_column(server_default="{}")
+    active: Mapped[ActiveFlag]
+    created_at: Mapped[Timestamp]
+    # Triggers maintain the next two columns, so that edits made in SQL update them too.
+    updated_at: Mapped[Timestamp] = mapped_column(server_onupdate=FetchedValue())
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
+
+    category: Mapped[Category] = relationship(lazy="raise")
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return get_thumbnail_url(self.image_urls[0]) if self.image_urls else None
+
+    @property
+    def available_qty(self) -> int:
+        """Units that a customer can order now."""
+        return self.stock_qty if self.active else 0
+
+
+class Showroom(Base):
+    __tablename__ = "showrooms"
+
+    id: Mapped[UuidKey]
+    name: Mapped[str]
+    area: Mapped[str]
+    address_line: Mapped[str]
+    hours: Mapped[str]
+    phone: Mapped[str | None]
+    active: Mapped[ActiveFlag]

@@ -1,0 +1,34 @@
+from collections.abc import Sequence
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from dzifa.catalog import product_lists, schemas, service
+from dzifa.catalog.models import Category, Product, Showroom
+from dzifa.pagination import Page
+from dzifa.web.dependencies import ReadSession
+
+router = APIRouter(tags=["catalog"])
+
+
+@router.get("/categories", response_model=list[schemas.Category])
+async def list_categories(session: ReadSession) -> Sequence[Category]:
+    return await service.list_categories(session)
+
+
+@router.get("/products", response_model=schemas.ProductPage)
+async def list_products(
+    query: Annotated[schemas.ProductQuery, Query()], session: ReadSession
+) -> Page[Product]:
+    return await product_lists.list_products(session, query=query)
+
+
+@router.get("/products/{product_id}", response_model=schemas.Product)
+async def get_product(product_id: UUID, session: ReadSession) -> Product:
+    return await service.get_active_product(session, product_id=product_id)
+
+
+@router.get("/showrooms", response_model=list[schemas.Showroom])
+async def list_showrooms(session: ReadSession) -> Sequence[Showroom]:
+    return await service.list_showrooms(session)

@@ -1,0 +1,1 @@
+"""Storage of pictures and videos under MEDIA_ROOT."""

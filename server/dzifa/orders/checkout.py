@@ -1,0 +1,135 @@
+"""Order submission."""
+
+from collections.abc import Mapping
+from datetime import UTC, date, datetime
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dzifa.accounts.service import lock_profile
+from dzifa.catalog.models import Product, Showroom
+from dzifa.catalog.service import lock_products
+from dzifa.config import Settings
+from dzifa.orders import errors
+from dzifa.orders.models import Order, OrderCounter, OrderEvent, OrderLine, OrderStatus
+from dzifa.orders.schemas import OrderInput, sum_quantities
+from dzifa.orders.service import select_customer_orders
+
+
+async def submit_order(
+    session: AsyncSession,
+    settings: Settings,
+    *,
+    profile_id: str,
+    order_input: OrderInput,
+    idempotency_key: str | None,
+) -> Order:
+    """Create an order and subtract its stock, or return the order made with `idempotency_key`."""
+    await lock_profile(session, profile_id=profile_id)
+    if idempotency_key and (order := await find_by_key(session, profile_id, idempotency_key)):
+        return order
+
+    await check_submitted_count(session, profile_id, settings.max_submitted_orders)
+    showroom = await get_active_showroom(session, order_input.showroom_id)
+    quantities = sum_quantities(order_input.lines)
+    products = await lock_products(session, product_ids=quantities)
+    check_stock(quantities, products)
+    check_prices(order_input, products)
+
+    for product_id, qty in quantities.items():
+        products[product_id].stock_qty -= qty
+    now = datetime.now(UTC)
+    order = Order(
+        # Accra is on UTC all year, so the UTC date is the shop's date.
+        number=await allocate_order_number(session, now.date()),
+        profile_id=profile_id,
+        showroom=showroom,
+        status=OrderStatus.SUBMITTED,
+        collector_name=order_input.collector_name or None,
+        note=order_input.note or None,
+        subtotal_pesewas=order_input.subtotal_pesewas,
+        idempotency_key=idempotency_key,
+        created_at=now,
+        updated_at=now,
+        lines=build_order_lines(quantities, products),
+        events=[OrderEvent(status=OrderStatus.SUBMITTED, at=now, message=None)],
+    )
+    session.add(order)
+    await session.flush()
+    return order
+
+
+async def find_by_key(session: AsyncSession, profile_id: str, idempotency_key: str) -> Order | None:
+    statement = select_customer_orders(profile_id).where(Order.idempotency_key == idempotency_key)
+    return await session.scalar(statement)
+
+
+async def check_submitted_count(session: AsyncSession, profile_id: str, max_count: int) -> None:
+    statement = select(func.count()).where(
+        Order.profile_id == profile_id, Order.status == OrderStatus.SUBMITTED
+    )
+    if (await session.execute(statement)).scalar_one() >= max_count:
+        raise errors.TooManySubmittedOrdersError(max_count)
+
+
+async def get_active_showroom(session: AsyncSession, showroom_id: UUID) -> Showroom:
+    showroom = await session.get(Showroom, showroom_id)
+    if showroom is None or not showroom.active:
+        raise errors.ShowroomUnavailableError(showroom_id)
+    return showroom
+
+
+def check_stock(quantities: Mapping[UUID, int], products: Mapping[UUID, Product]) -> None:
+    """Report every shortage at once. An unknown or inactive product has 0 units."""
+    shortages = []
+    for product_id, qty in quantities.items():
+        available_qty = products[product_id].available_qty if product_id in products else 0
+        if qty > available_qty:
+            shortages.append(errors.ProductStock(product_id=product_id, stock_qty=available_qty))
+    if shortages:
+        raise errors.InsufficientStockError(shortages)
+
+
+def check_prices(order_input: OrderInput, products: Mapping[UUID, Product]) -> None:
+    """Compare each unit price as well as the total, because two changes can cancel out."""
+    lines = order_input.lines
+    prices = {line.product_id: products[line.product_id].price_pesewas for line in lines}
+    subtotal_pesewas = sum(prices[line.product_id] * line.qty for line in lines)
+    has_changed_price = any(line.unit_price_pesewas != prices[line.product_id] for line in lines)
+    if has_changed_price or subtotal_pesewas != order_input.subtotal_pesewas:
+        current_prices = [
+            errors.ProductPrice(product_id=product_id, price_pesewas=price_pesewas)
+            for product_id, price_pesewas in prices.items()
+        ]
+        raise errors.PriceChangedError(current_prices, subtotal_pesewas)
+
+
+def build_order_lines(
+    quantities: Mapping[UUID, int], products: Mapping[UUID, Product]
+) -> list[OrderLine]:
+    return [
+        OrderLine(
+            product=products[product_id],
+            position=position,
+            name_snapshot=products[product_id].name,
+            unit_price_pesewas=products[product_id].price_pesewas,
+            qty=qty,
+        )
+        for position, (product_id, qty) in enumerate(quantities.items())
+    ]
+
+
+async def allocate_order_number(session: AsyncSession, day: date) -> str:
+    """Return the next DZ-YYMMDD-NNNN. Locks the day's counter until commit, so call it last."""
+    statement = (
+        insert(OrderCounter)
+        .values(day=day, order_count=1)
+        .on_conflict_do_update(
+            index_elements=[OrderCounter.day], set_={"order_count": OrderCounter.order_count + 1}
+        )
+        .returning(OrderCounter.order_count)
+    )
+    order_count = (await session.execute(statement)).scalar_one()
+    return f"DZ-{day:%y%m%d}-{order_count:04d}"

@@ -1,0 +1,84 @@
+from datetime import date
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from dzifa.catalog.models import Product, Showroom
+from dzifa.database import Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
+
+
+class OrderStatus(StrEnum):
+    SUBMITTED = "submitted"
+    CONFIRMED = "confirmed"
+    READY_FOR_COLLECTION = "ready_for_collection"
+    COLLECTED = "collected"
+    CANCELLED = "cancelled"
+
+
+class OrderLine(Base):
+    __tablename__ = "order_lines"
+    __table_args__ = (
+        CheckConstraint("qty > 0", name="qty_positive"),
+        CheckConstraint("unit_price_pesewas >= 0", name="price_not_negative"),
+    )
+
+    order_id: Mapped[UUID] = mapped_column(
+        ForeignKey("orders.id", ondelete="CASCADE"), primary_key=True
+    )
+    product_id: Mapped[UUID] = mapped_column(
+        ForeignKey("products.id"), primary_key=True, index=True
+    )
+    position: Mapped[int] = mapped_column(server_default="0")
+    name_snapshot: Mapped[str]
+    unit_price_pesewas: Mapped[PesewasColumn]
+    qty: Mapped[int]
+
+    product: Mapped[Product] = relationship(lazy="raise")
+
+
+class OrderEvent(Base):
+    __tablename__ = "order_events"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id", ondelete="CASCADE"), index=True)
+    status: Mapped[OrderStatus] = mapped_column(create_enum_type(OrderStatus))
+    at: Mapped[Timestamp]
+    message: Mapped[str | None]
+
+
+class Order(Base):
+    __tablename__ = "orders"
+    __table_args__ = (
+        CheckConstraint("subtotal_pesewas >= 0", name="subtotal_not_negative"),
+        UniqueConstraint("profile_id", "idempotency_key"),
+        Index(None, "profile_id", "created_at", "id"),
+    )
+
+    id: Mapped[UuidKey]
+    number: Mapped[str] = mapped_column(unique=True)
+    profile_id: Mapped[str | None] = mapped_column(ForeignKey("profiles.id", ondelete="SET NULL"))
+    showroom_id: Mapped[UUID] = mapped_column(ForeignKey("showrooms.id"))
+    status: Mapped[OrderStatus] = mapped_column(
+        create_enum_type(OrderStatus), server_default=OrderStatus.SUBMITTED.value
+    )
+    collector_name: Mapped[str | None]
+    note: Mapped[str | None]
+    subtotal_pesewas: Mapped[PesewasColumn]
+    idempotency_key: Mapped[str | None]
+    created_at: Mapped[Timestamp]
+    updated_at: Mapped[Timestamp]
+
+    showroom: Mapped[Showroom] = relationship(lazy="raise")
+    lines: Mapped[list[OrderLine]] = relationship(lazy="raise", order_by=OrderLine.position)
+    events: Mapped[list[OrderEvent]] = relationship(lazy="raise", order_by=OrderEvent.id)
+
+
+class OrderCounter(Base):
+    """The number of orders submitted on one day."""
+
+    __tablename__ = "order_counters"
+
+    day: Mapped[date] = mapped_column(primary_key=True)
+    order_count: Mapped[int]

@@ -1,0 +1,76 @@
+"""Keyset pagination with opaque cursors."""
+
+from base64 import urlsafe_b64decode, urlsafe_b64encode
+from collections.abc import Sequence
+from dataclasses import dataclass
+from typing import Annotated, Any, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy import Select, tuple_
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+
+from dzifa.errors import InvalidInputError
+from dzifa.schemas import ResponseModel
+
+ItemT = TypeVar("ItemT")
+CursorT = TypeVar("CursorT")
+
+BigInt = Annotated[int, Field(strict=True, ge=0, lt=2**63)]
+INTEGER_CURSOR = TypeAdapter(tuple[BigInt, UUID])
+TIMESTAMP_CURSOR = TypeAdapter(tuple[Annotated[AwareDatetime, Field(strict=True)], UUID])
+
+
+class PageQuery(BaseModel):
+    limit: int = Field(default=24, ge=1, le=100)
+    cursor: str | None = Field(default=None, max_length=200)
+
+
+class PageResponse(ResponseModel, Generic[ItemT]):
+    items: list[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class Page(Generic[ItemT]):
+    items: Sequence[ItemT]
+    next_cursor: str | None
+
+
+@dataclass(frozen=True)
+class Keyset:
+    """A total order: a sort column, then the id column that breaks its ties."""
+
+    columns: tuple[InstrumentedAttribute[Any], InstrumentedAttribute[Any]]
+    cursor_type: TypeAdapter[Any]
+    is_descending: bool = False
+
+
+def encode_cursor(position: object) -> str:
+    return urlsafe_b64encode(to_json(position)).decode()
+
+
+def decode_cursor(cursor: str, cursor_type: TypeAdapter[CursorT]) -> CursorT:
+    try:
+        return cursor_type.validate_json(urlsafe_b64decode(cursor))
+    except ValueError:
+        raise InvalidInputError({"cursor": "Must be a next_cursor of the same list."}) from None
+
+
+async def fetch_page(
+    session: AsyncSession, statement: Select[ItemT], *, keyset: Keyset, query: PageQuery
+) -> Page[ItemT]:
+    """Return the `query.limit` entities of `statement` that follow `query.cursor`."""
+    if query.cursor:
+        position = decode_cursor(query.cursor, keyset.cursor_type)
+        key = tuple_(*keyset.columns)
+        statement = statement.where(key < position if keyset.is_descending else key > position)
+    ordering = [column.desc() if keyset.is_descending else column for column in keyset.columns]
+    rows = (await session.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
+    if len(rows) <= query.limit:
+        return Page(rows, next_cursor=None)
+    items = rows[: query.limit]
+    last_position = [getattr(items[-1], column.key) for column in keyset.columns]
+    return Page(items, next_cursor=encode_cursor(last_position))

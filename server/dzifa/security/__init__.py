@@ -1,0 +1,1 @@
+"""Hashes, tokens and lockouts shared by customer and staff sign-in."""

@@ -1,0 +1,1 @@
+"""Interfaces and production implementations for outgoing messages."""

@@ -1,0 +1,89 @@
+import pytest
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected_names"),
+    [("newest", ["C", "B", "A"]), ("price_asc", ["B", "A", "C"]), ("price_desc", ["C", "A", "B"])],
+)
+async def test_products_are_sorted(create_product, list_product_names, sort, expected_names):
+    for name, price_pesewas in [("A", 200), ("B", 100), ("C", 300)]:
+        await create_product(name=name, price_pesewas=price_pesewas)
+
+    assert await list_product_names(sort=sort) == expected_names
+
+
+@pytest.mark.parametrize(
+    "parameters", [{"sort": "price_asc"}, {"sort": "price_desc"}, {"sort": "newest"}, {"q": "teak"}]
+)
+async def test_pages_return_each_tied_product_once(client, create_product, parameters):
+    expected_ids = [str((await create_product(price_pesewas=100)).id) for _ in range(7)]
+
+    listed_ids, cursor = [], ""
+    while cursor is not None:
+        response = await client.get("/products", params=parameters | {"limit": 3, "cursor": cursor})
+        listed_ids += [product["id"] for product in response.json()["items"]]
+        cursor = response.json()["next_cursor"]
+
+    assert sorted(listed_ids) == sorted(expected_ids)
+
+
+async def test_category_filter_uses_slug(create_category, create_product, list_product_names):
+    wall_art = await create_category("Wall Art")
+    await create_product(name="Kente Panel", category_id=wall_art.id)
+    await create_product(name="Teak Stool")
+
+    assert await list_product_names(category="wall-art") == ["Kente Panel"]
+
+
+@pytest.mark.parametrize(
+    ("parameters", "excluded_fields"),
+    [
+        ({}, {"active": False}),
+        ({"in_stock": True}, {"stock_qty": 0}),
+        ({"min_price_pesewas": 500}, {"price_pesewas": 499}),
+        ({"max_price_pesewas": 500}, {"price_pesewas": 501}),
+        ({"max_width_cm": 90.1}, {"width_cm": 90.2}),
+        ({"max_width_cm": 90.1}, {"width_cm": None}),
+    ],
+)
+async def test_filter_excludes_product(
+    create_product, list_product_names, parameters, excluded_fields
+):
+    await create_product(name="Included", price_pesewas=500, width_cm=90.1)
+    await create_product(name="Excluded", **excluded_fields)
+
+    assert await list_product_names(**parameters) == ["Included"]
+
+
+async def test_ids_filter_selects_products(create_product, list_product_names):
+    products = [await create_product(name=name) for name in "ABC"]
+
+    assert await list_product_names(ids=[str(products[0].id), str(products[2].id)]) == ["C", "A"]
+
+
+@pytest.mark.parametrize(
+    ("stock_qty", "expected_availability"),
+    [(0, "out_of_stock"), (1, "low_stock"), (3, "low_stock"), (4, "in_stock")],
+)
+async def test_availability_follows_stock(client, create_product, stock_qty, expected_availability):
+    product = await create_product(stock_qty=stock_qty)
+
+    response = await client.get(f"/products/{product.id}")
+
+    assert response.json()["availability"] == expected_availability
+
+
+async def test_inactive_product_is_not_found(client, create_product):
+    product = await create_product(active=False)
+
+    assert (await client.get(f"/products/{product.id}")).status_code == 404
+
+
+@pytest.mark.parametrize(
+    ("field", "value"),
+    [("limit", 101), ("cursor", "é"), ("cursor", "WzFd"), ("sort", "name"), ("q", "a\x00")],
+)
+async def test_invalid_parameter_error_names_field(client, field, value):
+    response = await client.get("/products", params={field: value})
+
+    assert (response.status_code, response.json()["fields"][0]["field"]) == (422, field)

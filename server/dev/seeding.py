@@ -10,7 +10,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev import logins
-from dzifa.catalog.models import Category, Product, Showroom
+from dzifa.catalog.models import Bundle, BundleItem, Category, Product, Showroom
 from dzifa.media.service import store_image
 from dzifa.staff.service import create_staff_member
 
@@ -61,6 +61,21 @@ def build_product(record: Record, category: Category, image_urls: dict[str, str]
     )
 
 
+def build_bundle(
+    record: Record, products: dict[str, Product], image_urls: dict[str, str]
+) -> Bundle:
+    return Bundle(
+        title=record["title"],
+        room_type=record["room_type"],
+        description=record["description"],
+        cover_url=image_urls[record["cover"]],
+        items=[
+            BundleItem(product=products[item["product"]], qty=item["qty"], position=position)
+            for position, item in enumerate(record["items"])
+        ],
+    )
+
+
 def build_showroom(record: Record) -> Showroom:
     return Showroom(**{field: record[field] for field in ("name", "area", "address_line", "hours")})
 
@@ -78,6 +93,9 @@ async def seed_if_empty(session: AsyncSession, media_root: Path) -> None:
         for record in catalog["products"]
     }
     session.add_all(products.values())
+    # Bundles are listed newest first, so the first one in catalog.json is inserted last.
+    for record in reversed(catalog["bundles"]):
+        session.add(build_bundle(record, products, image_urls))
     session.add_all(map(build_showroom, catalog["showrooms"]))
     for role, email in logins.EMAILS_BY_ROLE.items():
         await create_staff_member(session, email=email, password=logins.PASSWORD, role=role)

@@ -7,6 +7,11 @@ from starlette.types import Lifespan
 
 from dzifa.accounts.router import router as accounts_router
 from dzifa.catalog.router import router as catalog_router
+from dzifa.catalog.staff_router import router as catalog_staff_router
+from dzifa.inspiration.router import router as inspiration_router
+from dzifa.inspiration.staff_router import router as inspiration_staff_router
+from dzifa.inventory.staff_router import router as inventory_staff_router
+from dzifa.media.staff_router import router as media_staff_router
 from dzifa.orders.router import router as orders_router
 from dzifa.staff.router import router as staff_router
 from dzifa.web.error_handlers import COMMON_ERROR_RESPONSES, register_error_handlers
@@ -14,10 +19,16 @@ from dzifa.web.health import router as health_router
 
 ROUTERS = (
     catalog_router,
+    inspiration_router,
     orders_router,
     accounts_router,
     health_router,
     staff_router,
+    # Before catalog_staff_router, whose /staff/products/{product_id} also matches /export.
+    inventory_staff_router,
+    catalog_staff_router,
+    inspiration_staff_router,
+    media_staff_router,
 )
 
 

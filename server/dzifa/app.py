@@ -14,6 +14,7 @@ from dzifa.media.static_files import ImmutableStaticFiles
 from dzifa.media.urls import MEDIA_URL_PREFIX
 from dzifa.senders.interfaces import Senders
 from dzifa.senders.sms import HttpSmsSender
+from dzifa.upload_limits import MAX_BODY_BYTES_BY_PATH
 from dzifa.web.body_limit import BodyLimitMiddleware
 from dzifa.web.etag import ETagMiddleware
 
@@ -36,7 +37,7 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
 
     app.add_middleware(ETagMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
-    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path={})
+    app.add_middleware(BodyLimitMiddleware, max_bytes_by_path=MAX_BODY_BYTES_BY_PATH)
     return app
 
 

@@ -80,6 +80,9 @@ class Product(Base):
     search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
 
     category: Mapped[Category] = relationship(lazy="raise")
+    bundles: Mapped[list["Bundle"]] = relationship(
+        secondary="bundle_items", order_by="Bundle.title", lazy="raise", viewonly=True
+    )
 
     @property
     def thumbnail_url(self) -> str | None:
@@ -89,6 +92,57 @@ class Product(Base):
     def available_qty(self) -> int:
         """Units that a customer can order now."""
         return self.stock_qty if self.active else 0
+
+
+class BundleItem(Base):
+    __tablename__ = "bundle_items"
+    __table_args__ = (CheckConstraint("qty > 0", name="qty_positive"),)
+
+    bundle_id: Mapped[UUID] = mapped_column(
+        ForeignKey("bundles.id", ondelete="CASCADE"), primary_key=True
+    )
+    product_id: Mapped[UUID] = mapped_column(
+        ForeignKey("products.id", ondelete="CASCADE"), primary_key=True, index=True
+    )
+    qty: Mapped[int] = mapped_column(server_default="1")
+    position: Mapped[int] = mapped_column(server_default="0")
+
+    product: Mapped[Product] = relationship(lazy="raise")
+
+    @property
+    def line_total_pesewas(self) -> int:
+        return self.product.price_pesewas * self.qty
+
+
+class Bundle(Base):
+    __tablename__ = "bundles"
+
+    id: Mapped[UuidKey]
+    title: Mapped[str]
+    room_type: Mapped[str]
+    description: Mapped[str] = mapped_column(server_default="")
+    cover_url: Mapped[str | None]
+    active: Mapped[ActiveFlag]
+    created_at: Mapped[Timestamp]
+
+    items: Mapped[list[BundleItem]] = relationship(
+        lazy="raise",
+        order_by=(BundleItem.position, BundleItem.product_id),
+        cascade="all, delete-orphan",
+    )
+
+    @property
+    def thumbnail_url(self) -> str | None:
+        return get_thumbnail_url(self.cover_url)
+
+    @property
+    def item_count(self) -> int:
+        return len(self.items)
+
+    @property
+    def total_pesewas(self) -> int:
+        """The sum of the line totals of the items that can be ordered."""
+        return sum(item.line_total_pesewas for item in self.items if item.product.available_qty)
 
 
 class Showroom(Base):

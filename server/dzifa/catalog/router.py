@@ -4,8 +4,8 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from dzifa.catalog import product_lists, schemas, service
-from dzifa.catalog.models import Category, Product, Showroom
+from dzifa.catalog import bundles, product_lists, schemas, service
+from dzifa.catalog.models import Bundle, Category, Product, Showroom
 from dzifa.pagination import Page
 from dzifa.web.dependencies import ReadSession
 
@@ -24,9 +24,19 @@ async def list_products(
     return await product_lists.list_products(session, query=query)
 
 
-@router.get("/products/{product_id}", response_model=schemas.Product)
+@router.get("/products/{product_id}", response_model=schemas.ProductDetail)
 async def get_product(product_id: UUID, session: ReadSession) -> Product:
-    return await service.get_active_product(session, product_id=product_id)
+    return await service.get_product_with_bundles(session, product_id=product_id)
+
+
+@router.get("/bundles", response_model=list[schemas.BundleListing])
+async def list_bundles(session: ReadSession) -> Sequence[Bundle]:
+    return await bundles.list_active_bundles(session)
+
+
+@router.get("/bundles/{bundle_id}", response_model=schemas.Bundle)
+async def get_bundle(bundle_id: UUID, session: ReadSession) -> Bundle:
+    return await bundles.get_active_bundle(session, bundle_id=bundle_id)
 
 
 @router.get("/showrooms", response_model=list[schemas.Showroom])

@@ -69,6 +69,38 @@ class ProductQuery(PageQuery):
     max_height_cm: DimensionBound | None = None
 
 
+class BundleSummary(ResponseModel):
+    id: UUID
+    title: str
+    room_type: str
+    cover_url: str | None
+    thumbnail_url: str | None
+
+
+class BundleItem(ResponseModel):
+    """An inactive product stays listed, so that the app can name it as skipped."""
+
+    product_id: UUID
+    qty: int
+    line_total_pesewas: int
+    product: Product
+
+
+class BundleListing(BundleSummary):
+    description: str
+    active: bool
+    item_count: int
+    total_pesewas: int
+
+
+class Bundle(BundleListing):
+    items: list[BundleItem]
+
+
+class ProductDetail(Product):
+    bundles: list[BundleSummary]
+
+
 class Showroom(ResponseModel):
     id: UUID
     name: str

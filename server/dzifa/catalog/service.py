@@ -5,8 +5,9 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
-from dzifa.catalog.models import Category, Product, Showroom
+from dzifa.catalog.models import Bundle, Category, Product, Showroom
 from dzifa.errors import NotFoundError
 
 
@@ -23,6 +24,18 @@ async def list_showrooms(session: AsyncSession) -> Sequence[Showroom]:
 async def get_active_product(session: AsyncSession, *, product_id: UUID) -> Product:
     product = await session.get(Product, product_id)
     if product is None or not product.active:
+        raise NotFoundError("Product", product_id)
+    return product
+
+
+async def get_product_with_bundles(session: AsyncSession, *, product_id: UUID) -> Product:
+    products = await session.scalars(
+        select(Product)
+        .where(Product.id == product_id, Product.active)
+        .options(joinedload(Product.bundles.and_(Bundle.active)))
+    )
+    product = products.unique().one_or_none()
+    if product is None:
         raise NotFoundError("Product", product_id)
     return product
 

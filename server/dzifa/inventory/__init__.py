@@ -1,0 +1,1 @@
+"""Stock counts, and spreadsheet import and export."""

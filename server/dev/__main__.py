@@ -12,6 +12,7 @@ import uvicorn
 from dev.app import load_dev_settings
 from dev.databases import create_database_if_missing, create_temporary_database, get_database_url
 from dev.seeding import seed_if_empty
+from dzifa.catalog.vocabulary import refresh_search_vocabulary
 from dzifa.command_runner import run_in_transaction
 from dzifa.errors import ConfigurationError
 from dzifa.migrations.runner import upgrade_database
@@ -22,6 +23,7 @@ def prepare_database() -> None:
     upgrade_database(get_database_url())
     settings = load_dev_settings()
     run_in_transaction(settings, lambda session: seed_if_empty(session, settings.media_root))
+    run_in_transaction(settings, refresh_search_vocabulary)
 
 
 def run_dev_server(

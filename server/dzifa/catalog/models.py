@@ -94,6 +94,15 @@ class Product(Base):
         return self.stock_qty if self.active else 0
 
 
+class SearchWord(Base):
+    """A word of the active products. `refresh_search_vocabulary` maintains the table."""
+
+    __tablename__ = "search_words"
+
+    word: Mapped[str] = mapped_column(primary_key=True)
+    product_count: Mapped[int]
+
+
 class BundleItem(Base):
     __tablename__ = "bundle_items"
     __table_args__ = (CheckConstraint("qty > 0", name="qty_positive"),)

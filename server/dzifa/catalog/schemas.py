@@ -45,7 +45,12 @@ class Product(ResponseModel):
 
 
 class ProductPage(PageResponse[Product]):
-    pass
+    corrected_query: str | None = Field(
+        default=None, description="The words that were searched, if `q` was misspelled."
+    )
+    is_partial_match: bool = Field(
+        default=False, description="No product has every word of `q`; these are the closest."
+    )
 
 
 class ProductSort(StrEnum):

@@ -1,5 +1,7 @@
 import pytest
 
+from dzifa.catalog.vocabulary import refresh_search_vocabulary
+
 
 @pytest.fixture
 def list_product_names(client):
@@ -9,3 +11,12 @@ def list_product_names(client):
         return [product["name"] for product in response.json()["items"]]
 
     return list_names
+
+
+@pytest.fixture
+def refresh_vocabulary(database):
+    async def refresh():
+        async with database.open_write_session() as session:
+            await refresh_search_vocabulary(session)
+
+    return refresh

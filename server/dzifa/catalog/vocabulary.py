@@ -1,0 +1,28 @@
+"""The words of the active products, from which search corrects spelling."""
+
+from sqlalchemy import func, select, text
+from sqlalchemy.ext.asyncio import AsyncSession
+
+REFRESH_STATEMENT = text("""
+    WITH current_words AS (
+        SELECT word, ndoc AS product_count
+        FROM ts_stat('SELECT search_vector FROM products WHERE active')
+    ), deleted_words AS (
+        DELETE FROM search_words WHERE word NOT IN (SELECT word FROM current_words)
+    )
+    INSERT INTO search_words (word, product_count)
+    SELECT word, product_count FROM current_words
+    EXCEPT SELECT word, product_count FROM search_words
+    ON CONFLICT (word) DO UPDATE SET product_count = excluded.product_count
+""")
+
+
+async def refresh_search_vocabulary(session: AsyncSession) -> None:
+    """Update `search_words` to match the products that the transaction of `session` sees.
+
+    Readers are never blocked. Concurrent callers wait for each other until commit, so call this
+    after the transaction has taken its other locks.
+    """
+    await session.flush()
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("search_words"))))
+    await session.execute(REFRESH_STATEMENT)

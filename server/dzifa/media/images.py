@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from io import BytesIO
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
@@ -30,10 +31,10 @@ def encode_webp(image: Image.Image, *, bounds: tuple[int, int], quality: int) ->
     return output.getvalue()
 
 
-def convert_image(content: bytes) -> EncodedImage:
+def convert_image(file: BinaryIO) -> EncodedImage:
     """Rotate the picture upright and encode both sizes. Raises InvalidInputError if unreadable."""
     try:
-        with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as source:
+        with Image.open(file, formats=ACCEPTED_FORMATS) as source:
             mode = "RGBA" if source.has_transparency_data else "RGB"
             image = ImageOps.exif_transpose(source).convert(mode)
     except (OSError, Image.DecompressionBombError):

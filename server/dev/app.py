@@ -11,6 +11,7 @@ from dev.senders import FakeSenders
 from dev.settings import build_relaxed_settings
 from dzifa.app import create_app
 from dzifa.config import Settings
+from dzifa.senders.push import SocketPushSender
 
 DEFAULT_MEDIA_ROOT = Path(__file__).parent / ".media"
 
@@ -21,8 +22,10 @@ def load_dev_settings() -> Settings:
 
 
 def create_dev_app() -> FastAPI:
-    senders = FakeSenders()
-    app = create_app(load_dev_settings(), senders)
+    settings = load_dev_settings()
+    # Push needs no outside service, so it also reaches the app in development.
+    senders = FakeSenders(push_delegate=SocketPushSender(settings))
+    app = create_app(settings, senders)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=r"http://(localhost|127\.0\.0\.1):\d+",

@@ -11,6 +11,8 @@ def build_settings(database_url: str, **overrides: Any) -> Settings:
         "secret_key": "development-secret-key-never-for-production",
         "sms_gateway_url": "http://sms.invalid/send?to={phone}&text={text}",
         "sms_gateway_success_pattern": "OK",
+        "smtp_url": "smtp://mail.invalid",
+        "staff_email": "staff@example.com",
     }
     return Settings(**values | overrides)
 

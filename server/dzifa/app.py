@@ -1,7 +1,7 @@
 """Assembly of the ASGI application."""
 
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import aclosing, asynccontextmanager
 
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
@@ -12,7 +12,11 @@ from dzifa.database import Database
 from dzifa.logs import configure_logging
 from dzifa.media.static_files import ImmutableStaticFiles
 from dzifa.media.urls import MEDIA_URL_PREFIX
+from dzifa.pubsub import Listener
+from dzifa.scheduler import run_scheduler
 from dzifa.senders.interfaces import Senders
+from dzifa.senders.mail import SmtpMailSender
+from dzifa.senders.push import SocketPushSender
 from dzifa.senders.sms import HttpSmsSender
 from dzifa.upload_limits import MAX_BODY_BYTES_BY_PATH
 from dzifa.web.body_limit import BodyLimitMiddleware
@@ -21,16 +25,23 @@ from dzifa.web.etag import ETagMiddleware
 
 def create_app(settings: Settings, senders: Senders) -> FastAPI:
     database = Database(settings.database_url.get_secret_value())
+    listener = Listener(database)
 
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-        yield
-        await database.aclose()
+        async with (
+            aclosing(database),
+            aclosing(senders.push),
+            listener.run_in_background(),
+            run_scheduler(database, senders),
+        ):
+            yield
 
     app = create_api(lifespan=manage_resources)
     app.state.settings = settings
     app.state.senders = senders
     app.state.database = database
+    app.state.listener = listener
 
     settings.media_root.mkdir(parents=True, exist_ok=True)
     app.mount(MEDIA_URL_PREFIX, ImmutableStaticFiles(directory=settings.media_root))
@@ -44,4 +55,7 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
-    return create_app(settings, Senders(sms=HttpSmsSender(settings)))
+    senders = Senders(
+        sms=HttpSmsSender(settings), push=SocketPushSender(settings), mail=SmtpMailSender(settings)
+    )
+    return create_app(settings, senders)

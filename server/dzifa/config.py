@@ -5,10 +5,13 @@ from pathlib import Path
 from typing import Annotated, Self
 
 from pydantic import (
+    AnyUrl,
     Field,
     JsonValue,
     PositiveInt,
+    Secret,
     SecretStr,
+    UrlConstraints,
     ValidationError,
     field_validator,
     model_validator,
@@ -16,6 +19,9 @@ from pydantic import (
 from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 from dzifa.errors import ConfigurationError
+
+SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
+EmailAddress = Annotated[str, Field(pattern=r"^[A-Za-z0-9._%+'-]+@[A-Za-z0-9.-]+$")]
 
 
 class Settings(BaseSettings):
@@ -30,7 +36,14 @@ class Settings(BaseSettings):
     sms_gateway_body: dict[str, JsonValue] | None = Field(default=None, repr=False)
     sms_gateway_headers: dict[str, str] = Field(default={}, repr=False)
 
+    smtp_url: Secret[SmtpUrl] | None = None
+    staff_email: EmailAddress | None = None
+    # Defaults to the recipient's address.
+    mail_from: EmailAddress | None = None
+
     max_submitted_orders: PositiveInt = 5
+    # At least 2, so that the reminder on the day before collect_by follows the ready message.
+    collection_days: Annotated[int, Field(ge=2, le=365)] = 7
 
     code_resend_seconds: Annotated[int, Field(ge=0)] = 60
     max_codes_per_phone_hour: PositiveInt = 5
@@ -61,6 +74,12 @@ class Settings(BaseSettings):
                 "SMS_GATEWAY_URL or SMS_GATEWAY_BODY must contain {text}, "
                 "and either {phone} or {phone_digits}"
             )
+        return self
+
+    @model_validator(mode="after")
+    def validate_mail_recipient(self) -> Self:
+        if self.smtp_url is not None and self.staff_email is None:
+            raise ValueError("STAFF_EMAIL is required when SMTP_URL is set")
         return self
 
 

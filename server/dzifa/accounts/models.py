@@ -8,6 +8,14 @@ from dzifa.database import Base, Timestamp, UuidKey
 
 class Profile(Base):
     __tablename__ = "profiles"
+    __table_args__ = (
+        Index(
+            None,
+            "display_name",
+            postgresql_using="gin",
+            postgresql_ops={"display_name": "gin_trgm_ops"},
+        ),
+    )
 
     id: Mapped[str] = mapped_column(
         primary_key=True, server_default=text("gen_random_uuid()::text")
@@ -27,6 +35,8 @@ class CustomerSession(Base):
         ForeignKey("profiles.id", ondelete="CASCADE"), index=True
     )
     last_used_at: Mapped[Timestamp]
+    # The token that this session registered, which its sign-out removes from the profile.
+    push_token: Mapped[str | None]
 
 
 class SignInCode(Base):

@@ -32,7 +32,7 @@ async def verify_code(
 
 @router.post("/auth/sign-out", status_code=204)
 async def sign_out(customer: CurrentCustomer, session: WriteSession) -> None:
-    await sessions.end_session(session, session_id=customer.id)
+    await sessions.end_session(session, customer=customer)
 
 
 @router.get("/profile", response_model=schemas.Profile)
@@ -44,4 +44,4 @@ async def get_profile(customer: CurrentCustomer, session: ReadSession) -> Profil
 async def update_profile(
     changes: schemas.ProfileChanges, customer: CurrentCustomer, session: WriteSession
 ) -> Profile:
-    return await service.update_profile(session, profile_id=customer.profile_id, changes=changes)
+    return await service.update_profile(session, customer=customer, changes=changes)

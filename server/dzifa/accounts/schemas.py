@@ -8,6 +8,7 @@ from dzifa.accounts.phone import normalize_phone
 from dzifa.schemas import ResponseModel, Text
 
 Phone = Annotated[str, Field(max_length=40), AfterValidator(normalize_phone)]
+PushToken = Annotated[Text, Field(min_length=1, max_length=200)]
 
 
 class CodeRequest(BaseModel):
@@ -37,9 +38,16 @@ class Profile(ResponseModel):
     created_at: datetime
 
 
+class CustomerContact(ResponseModel):
+    """What staff see of a profile."""
+
+    phone: str
+    display_name: str | None
+
+
 class ProfileChanges(TypedDict, total=False):
     """Only the fields that are sent change."""
 
     display_name: Annotated[Text, Field(max_length=80)] | None
-    push_token: Annotated[Text, Field(min_length=1, max_length=200)] | None
+    push_token: PushToken | None
     notify: bool

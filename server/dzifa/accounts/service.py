@@ -1,9 +1,11 @@
 """Customer profiles."""
 
-from sqlalchemy import func, select, update
+from typing import Any
+
+from sqlalchemy import Select, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dzifa.accounts.models import Profile
+from dzifa.accounts.models import CustomerSession, Profile
 from dzifa.accounts.schemas import ProfileChanges
 from dzifa.errors import UnauthorizedError
 
@@ -33,6 +35,12 @@ async def lock_profile(session: AsyncSession, *, profile_id: str) -> Profile:
     return profile
 
 
+async def lock_owner_profile(session: AsyncSession, *, owner_id: Select[Any]) -> None:
+    """Take the lock of lock_profile on the profile whose id `owner_id` selects, if there is one."""
+    statement = select(Profile.id).where(Profile.id == owner_id.scalar_subquery())
+    await session.execute(statement.with_for_update(key_share=True))
+
+
 async def release_push_token(session: AsyncSession, *, push_token: str) -> None:
     """Detach `push_token` from its profile, and block other claims to it until the commit."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"push:{push_token}"))))
@@ -42,11 +50,15 @@ async def release_push_token(session: AsyncSession, *, push_token: str) -> None:
 
 
 async def update_profile(
-    session: AsyncSession, *, profile_id: str, changes: ProfileChanges
+    session: AsyncSession, *, customer: CustomerSession, changes: ProfileChanges
 ) -> Profile:
     if push_token := changes.get("push_token"):
         await release_push_token(session, push_token=push_token)
-    profile = await lock_profile(session, profile_id=profile_id)
+    profile = await lock_profile(session, profile_id=customer.profile_id)
+    if push_token:
+        await session.execute(
+            update(CustomerSession).filter_by(id=customer.id).values(push_token=push_token)
+        )
     profile.display_name = changes.get("display_name", profile.display_name) or None
     profile.push_token = changes.get("push_token", profile.push_token)
     profile.notify = changes.get("notify", profile.notify)

@@ -1,12 +1,11 @@
 """Customer sessions."""
 
 from datetime import UTC, datetime, timedelta
-from uuid import UUID
 
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dzifa.accounts.models import CustomerSession
+from dzifa.accounts.models import CustomerSession, Profile
 from dzifa.config import Settings
 from dzifa.errors import UnauthorizedError
 from dzifa.security.tokens import decode_token, encode_token
@@ -40,5 +39,11 @@ async def authenticate_token(
     return customer_session
 
 
-async def end_session(session: AsyncSession, *, session_id: UUID) -> None:
-    await session.execute(delete(CustomerSession).where(CustomerSession.id == session_id))
+async def end_session(session: AsyncSession, *, customer: CustomerSession) -> None:
+    """Delete the session and its push token. The token of the customer's other phone stays."""
+    await session.execute(
+        update(Profile)
+        .where(Profile.id == customer.profile_id, Profile.push_token == customer.push_token)
+        .values(push_token=None)
+    )
+    await session.execute(delete(CustomerSession).where(CustomerSession.id == customer.id))

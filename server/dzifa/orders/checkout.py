@@ -13,6 +13,7 @@ from dzifa.catalog.models import Product, Showroom
 from dzifa.catalog.service import lock_products
 from dzifa.config import Settings
 from dzifa.orders import errors
+from dzifa.orders.messages import enqueue_new_order_mail
 from dzifa.orders.models import Order, OrderCounter, OrderEvent, OrderLine, OrderStatus
 from dzifa.orders.schemas import OrderInput, sum_quantities
 from dzifa.orders.service import select_customer_orders
@@ -27,7 +28,7 @@ async def submit_order(
     idempotency_key: str | None,
 ) -> Order:
     """Create an order and subtract its stock, or return the order made with `idempotency_key`."""
-    await lock_profile(session, profile_id=profile_id)
+    profile = await lock_profile(session, profile_id=profile_id)
     if idempotency_key and (order := await find_by_key(session, profile_id, idempotency_key)):
         return order
 
@@ -57,6 +58,7 @@ async def submit_order(
         events=[OrderEvent(status=OrderStatus.SUBMITTED, at=now, message=None)],
     )
     session.add(order)
+    enqueue_new_order_mail(session, settings, profile=profile, order=order)
     await session.flush()
     return order
 

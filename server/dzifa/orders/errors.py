@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import BaseModel
 
-from dzifa.errors import ConflictError, ErrorBody
+from dzifa.errors import ApiError, ConflictError, ErrorBody
+from dzifa.orders.models import OrderStatus
 
 
 class ProductStock(BaseModel):
@@ -81,3 +82,19 @@ class ShowroomUnavailableError(ConflictError):
 CheckoutConflictBody = (
     InsufficientStockBody | PriceChangedBody | TooManySubmittedOrdersBody | ShowroomUnavailableBody
 )
+
+
+class OrderClosedBody(ErrorBody):
+    code: Literal["order_closed"]
+
+
+class OrderClosedError(ConflictError):
+    def __init__(self, status: OrderStatus) -> None:
+        message = f"An order in status {status} cannot change."
+        super().__init__(OrderClosedBody(code="order_closed", message=message))
+
+
+class CollectionCodeIncorrectError(ApiError):
+    def __init__(self) -> None:
+        message = "collection_code does not match this order."
+        super().__init__(ErrorBody(code="collection_code_incorrect", message=message))

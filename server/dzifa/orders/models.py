@@ -1,12 +1,22 @@
-from datetime import date
+from datetime import UTC, date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    text,
+)
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from dzifa.accounts.models import Profile
 from dzifa.catalog.models import Product, Showroom
 from dzifa.database import Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
+from dzifa.staff.models import StaffMember
 
 
 class OrderStatus(StrEnum):
@@ -15,6 +25,14 @@ class OrderStatus(StrEnum):
     READY_FOR_COLLECTION = "ready_for_collection"
     COLLECTED = "collected"
     CANCELLED = "cancelled"
+
+
+NEXT_STATUSES = {
+    OrderStatus.SUBMITTED: OrderStatus.CONFIRMED,
+    OrderStatus.CONFIRMED: OrderStatus.READY_FOR_COLLECTION,
+    OrderStatus.READY_FOR_COLLECTION: OrderStatus.COLLECTED,
+}
+OPEN_STATUSES = tuple(NEXT_STATUSES)
 
 
 class OrderLine(Base):
@@ -46,6 +64,12 @@ class OrderEvent(Base):
     status: Mapped[OrderStatus] = mapped_column(create_enum_type(OrderStatus))
     at: Mapped[Timestamp]
     message: Mapped[str | None]
+    # Null when the customer made the change.
+    staff_member_id: Mapped[UUID | None] = mapped_column(ForeignKey("staff_members.id"))
+    # Whether staff entered the collection code. Null unless status is COLLECTED.
+    is_code_verified: Mapped[bool | None]
+
+    staff_member: Mapped[StaffMember | None] = relationship(lazy="raise")
 
 
 class Order(Base):
@@ -54,6 +78,16 @@ class Order(Base):
         CheckConstraint("subtotal_pesewas >= 0", name="subtotal_not_negative"),
         UniqueConstraint("profile_id", "idempotency_key"),
         Index(None, "profile_id", "created_at", "id"),
+        Index(None, "created_at", "id"),
+        Index(None, "status", "created_at", "id"),
+        Index(None, "showroom_id", "status", "created_at", "id"),
+        Index("ix_orders_last_digits", text('"right"(number, 4)')),
+        Index(
+            None,
+            "collector_name",
+            postgresql_using="gin",
+            postgresql_ops={"collector_name": "gin_trgm_ops"},
+        ),
     )
 
     id: Mapped[UuidKey]
@@ -67,12 +101,30 @@ class Order(Base):
     note: Mapped[str | None]
     subtotal_pesewas: Mapped[PesewasColumn]
     idempotency_key: Mapped[str | None]
+    # Only the customer may see it: keep it out of staff responses, messages and logs.
+    collection_code: Mapped[str] = mapped_column(
+        server_default=text("generate_collection_code()"), index=True
+    )
+    # The last day to collect. It is set when the order becomes READY_FOR_COLLECTION.
+    collect_by: Mapped[date | None]
+    reminded_at: Mapped[datetime | None]
     created_at: Mapped[Timestamp]
     updated_at: Mapped[Timestamp]
 
+    customer: Mapped[Profile | None] = relationship(lazy="raise")
     showroom: Mapped[Showroom] = relationship(lazy="raise")
     lines: Mapped[list[OrderLine]] = relationship(lazy="raise", order_by=OrderLine.position)
     events: Mapped[list[OrderEvent]] = relationship(lazy="raise", order_by=OrderEvent.id)
+
+    @property
+    def next_status(self) -> OrderStatus | None:
+        return NEXT_STATUSES.get(self.status)
+
+    @property
+    def is_overdue(self) -> bool:
+        if self.status is not OrderStatus.READY_FOR_COLLECTION or self.collect_by is None:
+            return False
+        return self.collect_by < datetime.now(UTC).date()
 
 
 class OrderCounter(Base):

@@ -4,10 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from dzifa.accounts.dependencies import CurrentCustomer
-from dzifa.orders import checkout, schemas, service
-from dzifa.orders.errors import CheckoutConflictBody
+from dzifa.orders import checkout, schemas, service, transitions
+from dzifa.orders.errors import CheckoutConflictBody, OrderClosedBody
 from dzifa.orders.models import Order
 from dzifa.pagination import Page, PageQuery
+from dzifa.transition_errors import InvalidTransitionBody
 from dzifa.web.dependencies import AppSettings, IdempotencyKey, ReadSession, WriteSession
 
 router = APIRouter(prefix="/orders", tags=["orders"])
@@ -45,3 +46,27 @@ async def list_orders(
 @router.get("/{order_id}", response_model=schemas.Order)
 async def get_order(order_id: UUID, customer: CurrentCustomer, session: ReadSession) -> Order:
     return await service.get_order(session, profile_id=customer.profile_id, order_id=order_id)
+
+
+@router.patch(
+    "/{order_id}", response_model=schemas.Order, responses={409: {"model": OrderClosedBody}}
+)
+async def update_order(
+    order_id: UUID, changes: schemas.OrderChanges, customer: CurrentCustomer, session: WriteSession
+) -> Order:
+    """Change the collector, until the order is collected or cancelled."""
+    return await service.update_order(
+        session, profile_id=customer.profile_id, order_id=order_id, changes=changes
+    )
+
+
+@router.post(
+    "/{order_id}/cancel",
+    response_model=schemas.Order,
+    responses={409: {"model": InvalidTransitionBody}},
+)
+async def cancel_order(order_id: UUID, customer: CurrentCustomer, session: WriteSession) -> Order:
+    """Cancel an order that is still `submitted`."""
+    return await transitions.cancel_order(
+        session, profile_id=customer.profile_id, order_id=order_id
+    )

@@ -1,10 +1,11 @@
 from collections import Counter
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import date, datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import BaseModel, Field, field_validator
+from typing_extensions import TypedDict
 
 from dzifa.catalog.schemas import Showroom
 from dzifa.orders.models import OrderStatus
@@ -55,6 +56,12 @@ class OrderInput(BaseModel):
         return lines
 
 
+class OrderChanges(TypedDict, total=False):
+    """Only the fields that are sent change."""
+
+    collector_name: CollectorName | None
+
+
 class OrderLineProduct(ResponseModel):
     """The product as it is now. The line holds its name and price at checkout."""
 
@@ -79,7 +86,9 @@ class OrderEvent(ResponseModel):
     message: str | None
 
 
-class Order(ResponseModel):
+class OrderBase(ResponseModel):
+    """The fields that both the customer and staff see."""
+
     id: UUID
     number: str
     profile_id: str | None
@@ -88,10 +97,18 @@ class Order(ResponseModel):
     collector_name: str | None
     note: str | None
     subtotal_pesewas: int
+    collect_by: date | None
+    is_overdue: bool
     created_at: datetime
     updated_at: datetime
     showroom: Showroom
     lines: list[OrderLine]
+
+
+class Order(OrderBase):
+    """`collect_by` is null until the order is ready for collection."""
+
+    collection_code: str
     events: list[OrderEvent]
 
 

@@ -21,9 +21,14 @@ async def find_recent_failure(session: AsyncSession, *, identifier: str) -> Sign
     return await session.scalar(statement)
 
 
+async def lock_identifier(session: AsyncSession, *, identifier: str) -> None:
+    """Block other sign-in attempts for `identifier` until the commit."""
+    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(identifier))))
+
+
 async def begin_attempt(session: AsyncSession, *, identifier: str) -> None:
     """Serialise attempts for `identifier`. Raises RateLimitedError while it is locked out."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(identifier))))
+    await lock_identifier(session, identifier=identifier)
     failure = await find_recent_failure(session, identifier=identifier)
     if failure and failure.failure_count >= MAX_FAILURE_COUNT:
         remaining_time = failure.last_failed_at + LOCKOUT_DURATION - datetime.now(UTC)

@@ -1,0 +1,1 @@
+"""Requests to a designer, and the replies with their product picks."""

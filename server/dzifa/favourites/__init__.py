@@ -1,0 +1,1 @@
+"""Saved products, and alerts when one is back in stock or cheaper."""

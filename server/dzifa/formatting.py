@@ -1,0 +1,17 @@
+"""Values as customers and staff read them in messages."""
+
+from datetime import date
+
+
+def format_money(pesewas: int) -> str:
+    """Return, for example, "GHS 1,250.00"."""
+    return f"GHS {pesewas // 100:,}.{pesewas % 100:02d}"
+
+
+def format_day(day: date) -> str:
+    """Return, for example, "Thu 8 Jan"."""
+    return f"{day:%a} {day.day} {day:%b}"
+
+
+def truncate_text(text: str, *, max_length: int) -> str:
+    return text if len(text) <= max_length else f"{text[: max_length - 3].rstrip()}..."

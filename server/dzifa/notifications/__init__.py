@@ -1,0 +1,1 @@
+"""Notifications, the outbox that sends them, and the WebSocket for live updates."""

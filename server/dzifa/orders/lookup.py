@@ -1,0 +1,48 @@
+"""Interpretation of the text that staff type to find an order."""
+
+import re
+
+from sqlalchemy import ColumnElement, and_, func, literal_column, select, union_all
+from sqlalchemy.orm import InstrumentedAttribute
+
+from dzifa.accounts.models import Profile
+from dzifa.accounts.phone import SEPARATOR_PATTERN, normalize_phone
+from dzifa.orders.models import Order
+
+NUMBER_PATTERN = re.compile(r"#?(?:DZ)?([0-9]{6})([0-9]{4,})", re.IGNORECASE)
+LAST_DIGITS_PATTERN = re.compile(r"#?([0-9]{1,4})")
+
+
+def parse_phone(search_text: str) -> str | None:
+    try:
+        return normalize_phone(search_text)
+    except ValueError:
+        return None
+
+
+def build_name_condition(
+    column: InstrumentedAttribute[str | None], search_text: str
+) -> ColumnElement[bool]:
+    """Match the names that contain every word of `search_text`, in any order and case."""
+    return and_(True, *(column.icontains(word, autoescape=True) for word in search_text.split()))
+
+
+def build_lookup_condition(search_text: str) -> ColumnElement[bool]:
+    """Match by phone number, order number, its last four digits, or collector or customer name."""
+    if phone := parse_phone(search_text):
+        profile_id = select(Profile.id).where(Profile.phone == phone)
+        return Order.profile_id == profile_id.scalar_subquery()
+    compact_text = SEPARATOR_PATTERN.sub("", search_text)
+    if match := NUMBER_PATTERN.fullmatch(compact_text):
+        return Order.number == f"DZ-{match[1]}-{match[2]}"
+    if match := LAST_DIGITS_PATTERN.fullmatch(compact_text):
+        # A bound parameter in place of the literal would not match the index expression.
+        return func.right(Order.number, literal_column("4")) == match[1].zfill(4)
+    has_collector_name = build_name_condition(Order.collector_name, search_text)
+    has_customer_name = build_name_condition(Profile.display_name, search_text)
+    return Order.id.in_(
+        union_all(
+            select(Order.id).where(has_collector_name).correlate(None),
+            select(Order.id).join(Profile).where(has_customer_name).correlate(None),
+        )
+    )

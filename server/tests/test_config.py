@@ -31,6 +31,10 @@ def test_missing_setting_is_named(monkeypatch, name):
         ("SECRET_KEY", "short-secret"),
         ("DATABASE_URL", "mysql://user:database-secret@localhost/dzifa"),
         ("SMS_GATEWAY_URL", "https://sms.invalid/send?key=gateway-secret"),
+        ("SMTP_URL", "https://user:mail-secret@mail.invalid"),
+        # Valid, but STAFF_EMAIL is missing.
+        ("SMTP_URL", "smtp://user:mail-secret@mail.invalid"),
+        ("STAFF_EMAIL", "not an address"),
     ],
 )
 def test_invalid_setting_is_named_without_its_value(monkeypatch, name, value):

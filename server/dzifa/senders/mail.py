@@ -17,12 +17,17 @@ SOCKET_TIMEOUT_SECONDS = 10
 THREAD_COUNT = 10
 
 
+def sanitize_header_value(text: str) -> str:
+    """Return `text` as one line, because a line break would start another header."""
+    # EmailMessage decodes an RFC 2047 word, "=?...?=", and writes the result without escaping it.
+    return " ".join(text.split()).replace("=?", "= ?")
+
+
 def build_mail(*, sender: str, recipient: str, subject: str, text: str) -> EmailMessage:
     mail = EmailMessage()
     mail["From"] = f"Dzifa <{sender}>"
     mail["To"] = recipient
-    # A line break in a header value would start another header.
-    mail["Subject"] = " ".join(subject.split())
+    mail["Subject"] = sanitize_header_value(subject)
     mail["Date"] = formatdate(usegmt=True)
     mail["Message-ID"] = make_msgid(domain=sender.partition("@")[2])
     mail.set_content(text, cte="quoted-printable")

@@ -1,3 +1,6 @@
+from tests.fixtures.customers import CUSTOMER_PHONE
+
+
 async def test_update_changes_only_sent_fields(customer_client):
     await customer_client.patch("/profile", json={"display_name": " Ama "})
 
@@ -20,3 +23,20 @@ async def test_repeated_registration_keeps_push_token(customer_client):
         await customer_client.patch("/profile", json={"push_token": "installation-1"})
 
     assert (await customer_client.get("/profile")).json()["push_token"] == "installation-1"
+
+
+async def test_sign_out_removes_push_token(customer_client, push_token, execute_sql):
+    await customer_client.post("/auth/sign-out")
+
+    assert await execute_sql("SELECT push_token FROM profiles") == [(None,)]
+
+
+async def test_sign_out_keeps_push_token_of_other_phone(
+    customer_client, push_token, create_customer_client
+):
+    second_phone_client = await create_customer_client(CUSTOMER_PHONE)
+    await second_phone_client.patch("/profile", json={"push_token": "installation-2"})
+
+    await customer_client.post("/auth/sign-out")
+
+    assert (await second_phone_client.get("/profile")).json()["push_token"] == "installation-2"

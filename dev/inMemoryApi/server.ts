@@ -1,0 +1,50 @@
+import {http, HttpResponse} from 'msw';
+import {setupServer} from 'msw/node';
+
+import type {Health} from '@/services/generatedApi';
+
+import {accountHandlers} from './account';
+import {catalogHandlers} from './catalog';
+import {orderHandlers} from './orders';
+import {buildErrorResponse, getRouteUrl} from './responses';
+
+type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+
+/** The in-memory API. It applies no business rule: a test scripts each refusal. */
+export const apiServer = setupServer(
+  http.get(getRouteUrl('/health'), () => HttpResponse.json<Health>({status: 'ok'})),
+  ...accountHandlers,
+  ...catalogHandlers,
+  ...orderHandlers,
+);
+
+export function refuseNextRequest(
+  method: Method,
+  path: string,
+  status: number,
+  code: string,
+  details?: object,
+): void {
+  const respond = () => buildErrorResponse(status, code, details);
+  apiServer.use(http[method](getRouteUrl(path), respond, {once: true}));
+}
+
+export function dropNextRequest(method: Method, path: string): void {
+  apiServer.use(http[method](getRouteUrl(path), () => HttpResponse.error(), {once: true}));
+}
+
+/** Fails every request until `apiServer.resetHandlers()`. */
+export function disconnectNetwork(): void {
+  apiServer.use(http.all('*', () => HttpResponse.error()));
+}
+
+/** Returns a live array of the matching requests. Call it after scripting their responses. */
+export function recordRequests(method: Method, path: string): Request[] {
+  const requests: Request[] = [];
+  apiServer.use(
+    http[method](getRouteUrl(path), ({request}) => {
+      requests.push(request.clone());
+    }),
+  );
+  return requests;
+}

@@ -1,0 +1,48 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText} from './AppText';
+import {IconButton} from './IconButton';
+
+type Props = {title: string; isOpen: boolean; onClose: () => void; children: ReactNode};
+
+/** Its children mount each time it opens. Android's back button closes it. */
+export function BottomSheet({title, isOpen, onClose, children}: Props) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isOpen}
+      onRequestClose={onClose}
+      aria-label={title}
+      animationType="fade"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent>
+      <View className="flex-1 bg-scrim/60" style={{paddingTop: insets.top}}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onClose}
+            className="min-h-6 flex-1"
+          />
+          <View className="shrink rounded-t-sheet bg-canvas" style={{paddingBottom: insets.bottom}}>
+            <View className="mt-3 h-1 w-10 self-center rounded-full bg-muted/40" />
+            <View className="flex-row items-center pl-5 pr-2 pt-1">
+              <AppText role="heading" variant="title" className="flex-1">
+                {title}
+              </AppText>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <View className="gap-4 px-4 pb-6 pt-2">{children}</View>
+            </ScrollView>
+          </View>
+        </KeyboardAvoidingView>
+      </View>
+    </Modal>
+  );
+}

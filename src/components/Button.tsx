@@ -1,0 +1,52 @@
+import {ActivityIndicator, Pressable} from 'react-native';
+
+import {usePalette} from '@/theme/usePalette';
+
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+
+const VARIANTS = {
+  primary: {classes: 'min-h-14 bg-accent', color: 'on-accent'},
+  outline: {classes: 'min-h-14 border border-accent-text', color: 'accent-text'},
+  destructive: {classes: 'min-h-14 bg-error/12', color: 'error'},
+  text: {classes: 'min-h-11', color: 'accent-text'},
+} as const;
+
+export type ButtonProps = {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+};
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+}: ButtonProps) {
+  const palette = usePalette();
+  const {classes, color} = VARIANTS[variant];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => onPress()}
+      className={`flex-row items-center justify-center gap-2 rounded-card px-4 py-2 active:opacity-70 ${classes} ${isDisabled ? 'opacity-50' : ''}`}>
+      {isBusy ? (
+        <ActivityIndicator color={palette[color]} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={color} />
+      )}
+      <AppText variant="strong" color={color} className="shrink text-center">
+        {label}
+      </AppText>
+    </Pressable>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {formatPesewas} from '@/utils/money';
+
+import {AppText} from './AppText';
+import {RemoteImage} from './RemoteImage';
+
+type Props = {
+  name: string;
+  thumbnailUrl: string | null;
+  unitPricePesewas: number;
+  /** 0 hides the prices, for a line that is outside the total. */
+  qty: number;
+  children?: ReactNode;
+};
+
+/** One product of a cart, bundle or order: picture, name, qty × unit price, and line total. */
+export function LineSummary({name, thumbnailUrl, unitPricePesewas, qty, children}: Props) {
+  const {t} = useTranslation();
+  return (
+    <View className="flex-row items-center gap-3">
+      <RemoteImage url={thumbnailUrl} className="h-[72px] w-[72px] rounded-field" />
+      <View className="flex-1 gap-1">
+        <AppText variant="strong" numberOfLines={2}>
+          {name}
+        </AppText>
+        {qty > 0 && (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+            <AppText variant="supporting">
+              {t('common.qtyAtPrice', {qty, price: formatPesewas(unitPricePesewas)})}
+            </AppText>
+            <AppText variant="price">{formatPesewas(unitPricePesewas * qty)}</AppText>
+          </View>
+        )}
+        {children}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+
+import type {Product} from '@/services/generatedApi';
+
+import {CardList, type ListQuery} from './CardList';
+import {ProductCard} from './ProductCard';
+import {Skeleton} from './Skeleton';
+
+type Props = {products: Product[]; query: ListQuery; header?: ReactElement};
+
+export function ProductGrid({products, query, header}: Props) {
+  return (
+    <CardList
+      items={products}
+      query={query}
+      header={header}
+      columnCount={2}
+      renderCard={product => <ProductCard product={product} />}
+    />
+  );
+}
+
+export function ProductGridSkeleton() {
+  return (
+    <View className="flex-row flex-wrap p-2.5">
+      {[0, 1, 2, 3, 4, 5].map(index => (
+        <View key={index} className="w-1/2 p-1.5">
+          <Skeleton className="aspect-[3/5] rounded-card" />
+        </View>
+      ))}
+    </View>
+  );
+}

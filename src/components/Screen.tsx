@@ -1,0 +1,30 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {type ReactNode, use} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {OfflineBanner} from './OfflineBanner';
+import {ScreenHeader} from './ScreenHeader';
+
+type Props = {
+  /** The title, or an element that replaces it. */
+  header: ReactNode;
+  children: ReactNode;
+};
+
+/** The frame of every screen: header, offline banner, safe areas and keyboard avoidance. */
+export function Screen({header, children}: Props) {
+  const insets = useSafeAreaInsets();
+  const hasTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const paddingBottom = hasTabBar ? 0 : insets.bottom;
+  return (
+    // Android's edge-to-edge window does not resize for the keyboard, so both platforms pad.
+    <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <ScreenHeader>{header}</ScreenHeader>
+      <OfflineBanner />
+      <View className="flex-1" style={{paddingBottom}}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

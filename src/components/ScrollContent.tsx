@@ -1,0 +1,19 @@
+import type {ReactNode, Ref} from 'react';
+import {ScrollView, type ScrollViewProps, View} from 'react-native';
+
+type Props = Pick<ScrollViewProps, 'refreshControl'> & {
+  /** Drawn edge to edge above the padded children. */
+  hero?: ReactNode;
+  children: ReactNode;
+  ref?: Ref<ScrollView>;
+};
+
+/** A screen's scrolling body, with the standard margin and the gap between sections. */
+export function ScrollContent({hero, children, ...scrollProps}: Props) {
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+      {hero}
+      <View className="gap-6 px-4 pb-12 pt-4">{children}</View>
+    </ScrollView>
+  );
+}

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+
+import {selectIsSignedIn} from '@/features/session/sessionSlice';
+
+import {useAppStore} from './storeHooks';
+
+/** Returns a function that runs `action` now, or when a guest returns from a completed sign-in. */
+export function useRequireSignIn(): (action: () => void) => void {
+  const navigation = useNavigation();
+  const store = useAppStore();
+
+  return action => {
+    if (selectIsSignedIn(store.getState())) {
+      action();
+      return;
+    }
+    const unsubscribe = navigation.addListener('focus', () => {
+      unsubscribe();
+      if (selectIsSignedIn(store.getState())) {
+        action();
+      }
+    });
+    navigation.navigate('SignIn');
+  };
+}

@@ -1,0 +1,5 @@
+export const account = {
+  title: 'Account',
+  shopping: 'Shopping',
+  signOut: 'Sign out',
+};

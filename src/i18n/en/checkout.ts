@@ -1,0 +1,23 @@
+export const checkout = {
+  title: 'Review order',
+  items: 'Your items',
+  collectorName: 'Collector’s name (optional)',
+  collectorNamePlaceholder: 'If someone else will collect',
+  note: 'Note (optional)',
+  notePlaceholder: 'Anything the showroom should know',
+  confirmDetails: 'I have confirmed dimensions and collection details',
+  confirmDetailsError: 'Tick this box to submit your order.',
+  total: 'Total',
+  submit: 'Submit order',
+  nothingAvailable: 'Nothing in your cart is available right now.',
+  outcomeUnknown:
+    'We couldn’t confirm your order. Submit it again when you’re connected; it won’t be placed twice.',
+  confirmationTitle: 'Order confirmation',
+  thanks: 'Thank you for your order',
+  readyPromise: 'We’ll tell you by SMS when it’s ready to collect.',
+  orderNumber: 'Order number',
+  payAtCollection: 'Pay at collection',
+  itemsLeftInCart: 'Items that aren’t part of this order are still in your cart.',
+  viewOrder: 'View order',
+  continueShopping: 'Continue shopping',
+};

@@ -1,0 +1,3 @@
+export const inspire = {
+  title: 'Inspire',
+};

@@ -1,0 +1,20 @@
+export const orders = {
+  title: 'Orders',
+  detailTitle: 'Order',
+  emptyTitle: 'No orders yet',
+  emptyHelp: 'When you place an order, you can follow it here.',
+  progress: 'Progress',
+  stepPending: 'Still to come',
+  items: 'Items',
+  collection: 'Collection',
+  collector: 'Collector',
+  note: 'Note',
+  total: 'Total',
+  status: {
+    submitted: 'Submitted',
+    confirmed: 'Confirmed',
+    ready_for_collection: 'Ready for collection',
+    collected: 'Collected',
+    cancelled: 'Cancelled',
+  },
+};

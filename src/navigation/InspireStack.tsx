@@ -1,0 +1,11 @@
+import {InspireScreen} from '@/screens/inspire/InspireScreen';
+
+import {Stack, TabStack} from './TabStack';
+
+export function InspireStack() {
+  return (
+    <TabStack>
+      <Stack.Screen name="Inspire" component={InspireScreen} />
+    </TabStack>
+  );
+}

@@ -1,0 +1,54 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+
+/** The screens in every tab's stack. They open without leaving the current tab. */
+export type SharedParamList = {
+  ProductDetail: {productId: string};
+  BundleDetail: {bundleId: string};
+};
+
+export type ShopParamList = SharedParamList & {
+  Shop: undefined;
+  ProductList: {title: string; categorySlug?: string};
+  Search: undefined;
+};
+
+export type BundlesParamList = SharedParamList & {Bundles: undefined};
+
+export type InspireParamList = SharedParamList & {Inspire: undefined};
+
+export type CartParamList = SharedParamList & {Cart: undefined};
+
+export type AccountParamList = SharedParamList & {
+  Account: undefined;
+  Orders: undefined;
+  OrderDetail: {orderId: string};
+};
+
+export type TabStackParamList = ShopParamList &
+  BundlesParamList &
+  InspireParamList &
+  CartParamList &
+  AccountParamList;
+
+export type TabParamList = {
+  ShopTab: NavigatorScreenParams<ShopParamList> | undefined;
+  BundlesTab: NavigatorScreenParams<BundlesParamList> | undefined;
+  InspireTab: NavigatorScreenParams<InspireParamList> | undefined;
+  CartTab: NavigatorScreenParams<CartParamList> | undefined;
+  AccountTab: NavigatorScreenParams<AccountParamList> | undefined;
+};
+
+/** The tabs, and the flows that cover them. */
+export type RootStackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SignIn: undefined;
+  ReviewOrder: undefined;
+  OrderConfirmation: {orderId: string};
+};
+
+// Types useNavigation() everywhere, so that screens need no import from this directory.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList, TabStackParamList {}
+  }
+}

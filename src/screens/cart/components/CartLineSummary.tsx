@@ -1,0 +1,39 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {LineSummary} from '@/components/LineSummary';
+import {Notice} from '@/components/Notice';
+import {type CartLine, getOrderableQty, hasPriceChanged} from '@/features/cart/cartLine';
+import {formatPesewas} from '@/utils/money';
+
+/** A cart line, with what has changed about its product since it was added. */
+export function CartLineSummary({line}: {line: CartLine}) {
+  const {t} = useTranslation();
+  const {product} = line;
+  const qty = getOrderableQty(line);
+  return (
+    <View className="gap-2">
+      <LineSummary
+        name={product.name}
+        thumbnailUrl={product.thumbnail_url}
+        unitPricePesewas={product.price_pesewas}
+        qty={qty}
+      />
+      {qty === 0 && (
+        <Notice tone="error" message={t(product.active ? 'cart.soldOut' : 'cart.withdrawn')} />
+      )}
+      {qty > 0 && qty < line.qty && (
+        <Notice tone="warning" message={t('cart.qtyReduced', {stockQty: qty, qty: line.qty})} />
+      )}
+      {qty > 0 && hasPriceChanged(line) && (
+        <Notice
+          tone="warning"
+          message={t('cart.priceChanged', {
+            oldPrice: formatPesewas(line.added_price_pesewas),
+            newPrice: formatPesewas(product.price_pesewas),
+          })}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,22 @@
+import {generatedApi, type OrderPage} from './generatedApi';
+import {type Cursor, CURSOR_PAGINATION} from './pagination';
+
+export const ordersApi = generatedApi
+  .enhanceEndpoints({
+    addTagTypes: ['Order'],
+    endpoints: {
+      getOrder: {providesTags: ['Order']},
+      submitOrder: {invalidatesTags: ['Order']},
+    },
+  })
+  .injectEndpoints({
+    endpoints: build => ({
+      listOrderPages: build.infiniteQuery<OrderPage, void, Cursor>({
+        infiniteQueryOptions: CURSOR_PAGINATION,
+        query: ({pageParam}) => ({url: '/orders', params: {cursor: pageParam}}),
+        providesTags: ['Order'],
+      }),
+    }),
+  });
+
+export const {useGetOrderQuery, useListOrderPagesInfiniteQuery, useSubmitOrderMutation} = ordersApi;

@@ -1,0 +1,31 @@
+export const lightPalette = {
+  canvas: '#F8FAFC',
+  surface: '#FFFFFF',
+  outline: '#DBEAFE',
+  placeholder: '#E2E8F0',
+  foreground: '#0F172A',
+  muted: '#64748B',
+  accent: '#4F46E5',
+  'accent-text': '#4F46E5',
+  'on-accent': '#FFFFFF',
+  scrim: '#020617',
+  success: '#065F46',
+  warning: '#92400E',
+  error: '#BE123C',
+};
+
+export type Palette = typeof lightPalette;
+
+export const darkPalette: Palette = {
+  ...lightPalette,
+  canvas: '#0F172A',
+  surface: '#1E293B',
+  outline: '#1E3A8A',
+  placeholder: '#334155',
+  foreground: '#F1F5F9',
+  muted: '#94A3B8',
+  'accent-text': '#818CF8',
+  success: '#34D399',
+  warning: '#FBBF24',
+  error: '#FB7185',
+};

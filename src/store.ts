@@ -5,13 +5,17 @@ import type {DeviceServices} from '@/device/DeviceServices';
 import {cartReducer} from '@/features/cart/cartSlice';
 import {codeRequestReducer} from '@/features/codeRequest/codeRequestSlice';
 import {connectivityReducer} from '@/features/connectivity/connectivitySlice';
+import {designRequestDraftReducer} from '@/features/designRequestDraft/designRequestDraftSlice';
 import {idempotencyReducer} from '@/features/idempotency/idempotencySlice';
+import {installationReducer} from '@/features/installation/installationSlice';
+import {recentSearchesReducer} from '@/features/recentSearches/recentSearchesSlice';
 import {
   catalogCacheReducer,
   customerCacheReducer,
   restoreCachedResponses,
 } from '@/features/responseCache/responseCaches';
 import {createSessionReducer, endSession, selectIsSignedIn} from '@/features/session/sessionSlice';
+import {spacesReducer} from '@/features/spaces/spacesSlice';
 import {toastReducer} from '@/features/toast/toastSlice';
 import {baseApi} from '@/services/baseApi';
 
@@ -23,8 +27,12 @@ function createRootReducer({secureStorage}: DeviceServices) {
     codeRequest: codeRequestReducer,
     connectivity: connectivityReducer,
     customerCache: customerCacheReducer,
+    designRequestDraft: designRequestDraftReducer,
     idempotency: idempotencyReducer,
+    installation: installationReducer,
+    recentSearches: recentSearchesReducer,
     session: createSessionReducer(secureStorage),
+    spaces: spacesReducer,
     toast: toastReducer,
   });
 }

@@ -4,7 +4,11 @@ import {setupServer} from 'msw/node';
 import type {Health} from '@/services/generatedApi';
 
 import {accountHandlers} from './account';
+import {albumHandlers} from './albums';
 import {catalogHandlers} from './catalog';
+import {designRequestHandlers} from './designRequests';
+import {favouriteHandlers} from './favourites';
+import {notificationHandlers} from './notifications';
 import {orderHandlers} from './orders';
 import {buildErrorResponse, getRouteUrl} from './responses';
 
@@ -14,7 +18,11 @@ type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export const apiServer = setupServer(
   http.get(getRouteUrl('/health'), () => HttpResponse.json<Health>({status: 'ok'})),
   ...accountHandlers,
+  ...albumHandlers,
   ...catalogHandlers,
+  ...designRequestHandlers,
+  ...favouriteHandlers,
+  ...notificationHandlers,
   ...orderHandlers,
 );
 

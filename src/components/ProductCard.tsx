@@ -8,6 +8,7 @@ import {formatPesewas} from '@/utils/money';
 import {AppText} from './AppText';
 import {AvailabilityBadge} from './AvailabilityBadge';
 import {PressableCard} from './Card';
+import {FavouriteButton} from './FavouriteButton';
 import {RemoteImage} from './RemoteImage';
 
 export const ProductCard = memo(({product}: {product: Product}) => {
@@ -26,6 +27,7 @@ export const ProductCard = memo(({product}: {product: Product}) => {
           <AvailabilityBadge product={product} />
         </View>
       </PressableCard>
+      <FavouriteButton product={product} />
     </View>
   );
 });

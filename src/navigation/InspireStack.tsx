@@ -1,3 +1,4 @@
+import {AlbumScreen} from '@/screens/inspire/AlbumScreen';
 import {InspireScreen} from '@/screens/inspire/InspireScreen';
 
 import {Stack, TabStack} from './TabStack';
@@ -6,6 +7,7 @@ export function InspireStack() {
   return (
     <TabStack>
       <Stack.Screen name="Inspire" component={InspireScreen} />
+      <Stack.Screen name="Album" component={AlbumScreen} />
     </TabStack>
   );
 }

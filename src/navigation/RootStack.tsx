@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@/screens/auth/SignInScreen';
 import {OrderConfirmationScreen} from '@/screens/cart/OrderConfirmationScreen';
 import {ReviewOrderScreen} from '@/screens/cart/ReviewOrderScreen';
+import {DesignRequestScreen} from '@/screens/inspire/DesignRequestScreen';
 
 import {Tabs} from './Tabs';
 import type {RootStackParamList} from './types';
@@ -16,6 +17,7 @@ export function RootStack() {
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="ReviewOrder" component={ReviewOrderScreen} />
       <Stack.Screen name="OrderConfirmation" component={OrderConfirmationScreen} />
+      <Stack.Screen name="DesignRequest" component={DesignRequestScreen} />
     </Stack.Navigator>
   );
 }

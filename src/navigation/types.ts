@@ -14,7 +14,7 @@ export type ShopParamList = SharedParamList & {
 
 export type BundlesParamList = SharedParamList & {Bundles: undefined};
 
-export type InspireParamList = SharedParamList & {Inspire: undefined};
+export type InspireParamList = SharedParamList & {Inspire: undefined; Album: {albumId: string}};
 
 export type CartParamList = SharedParamList & {Cart: undefined};
 
@@ -22,6 +22,13 @@ export type AccountParamList = SharedParamList & {
   Account: undefined;
   Orders: undefined;
   OrderDetail: {orderId: string};
+  CollectionPass: {orderId: string};
+  MyRequests: {requestId: string} | undefined;
+  Favourites: undefined;
+  Spaces: undefined;
+  Notifications: undefined;
+  EditProfile: undefined;
+  DeleteAccount: undefined;
 };
 
 export type TabStackParamList = ShopParamList &
@@ -44,6 +51,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   ReviewOrder: undefined;
   OrderConfirmation: {orderId: string};
+  DesignRequest: undefined;
 };
 
 // Types useNavigation() everywhere, so that screens need no import from this directory.

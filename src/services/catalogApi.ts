@@ -39,6 +39,7 @@ export const catalogApi = generatedApi.injectEndpoints({
 export const {
   useGetBundleQuery,
   useGetProductQuery,
+  useListAlbumsQuery,
   useListBundlesQuery,
   useListCategoriesQuery,
   useListProductPagesInfiniteQuery,

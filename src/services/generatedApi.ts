@@ -1,11 +1,14 @@
-import {baseApi as api} from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
-    listCategories: build.query<ListCategoriesApiResponse, ListCategoriesApiArg>({
-      query: () => ({url: `/categories`}),
+  endpoints: (build) => ({
+    listCategories: build.query<
+      ListCategoriesApiResponse,
+      ListCategoriesApiArg
+    >({
+      query: () => ({ url: `/categories` }),
     }),
     listProducts: build.query<ListProductsApiResponse, ListProductsApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/products`,
         params: {
           limit: queryArg.limit,
@@ -24,32 +27,32 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getProduct: build.query<GetProductApiResponse, GetProductApiArg>({
-      query: queryArg => ({url: `/products/${queryArg.productId}`}),
+      query: (queryArg) => ({ url: `/products/${queryArg.productId}` }),
     }),
     listBundles: build.query<ListBundlesApiResponse, ListBundlesApiArg>({
-      query: () => ({url: `/bundles`}),
+      query: () => ({ url: `/bundles` }),
     }),
     getBundle: build.query<GetBundleApiResponse, GetBundleApiArg>({
-      query: queryArg => ({url: `/bundles/${queryArg.bundleId}`}),
+      query: (queryArg) => ({ url: `/bundles/${queryArg.bundleId}` }),
     }),
     listShowrooms: build.query<ListShowroomsApiResponse, ListShowroomsApiArg>({
-      query: () => ({url: `/showrooms`}),
+      query: () => ({ url: `/showrooms` }),
     }),
     listAlbums: build.query<ListAlbumsApiResponse, ListAlbumsApiArg>({
-      query: () => ({url: `/albums`}),
+      query: () => ({ url: `/albums` }),
     }),
     submitOrder: build.mutation<SubmitOrderApiResponse, SubmitOrderApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/orders`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.orderInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/orders`,
         params: {
           limit: queryArg.limit,
@@ -58,65 +61,77 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-      query: queryArg => ({url: `/orders/${queryArg.orderId}`}),
+      query: (queryArg) => ({ url: `/orders/${queryArg.orderId}` }),
     }),
     updateOrder: build.mutation<UpdateOrderApiResponse, UpdateOrderApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/orders/${queryArg.orderId}`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.orderChanges,
       }),
     }),
     cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/orders/${queryArg.orderId}/cancel`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
     requestCode: build.mutation<RequestCodeApiResponse, RequestCodeApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/request-code`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.codeRequest,
       }),
     }),
     verifyCode: build.mutation<VerifyCodeApiResponse, VerifyCodeApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/verify`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.codeVerification,
       }),
     }),
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-      query: () => ({url: `/auth/sign-out`, method: 'POST'}),
+      query: () => ({ url: `/auth/sign-out`, method: "POST" }),
     }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
-      query: () => ({url: `/profile`}),
+      query: () => ({ url: `/profile` }),
     }),
-    updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
-      query: queryArg => ({
+    updateProfile: build.mutation<
+      UpdateProfileApiResponse,
+      UpdateProfileApiArg
+    >({
+      query: (queryArg) => ({
         url: `/profile`,
-        method: 'PATCH',
+        method: "PATCH",
         body: queryArg.profileChanges,
       }),
     }),
-    listFavourites: build.query<ListFavouritesApiResponse, ListFavouritesApiArg>({
-      query: () => ({url: `/favourites`}),
+    listFavourites: build.query<
+      ListFavouritesApiResponse,
+      ListFavouritesApiArg
+    >({
+      query: () => ({ url: `/favourites` }),
     }),
     addFavourite: build.mutation<AddFavouriteApiResponse, AddFavouriteApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/favourites/${queryArg.productId}`,
-        method: 'PUT',
+        method: "PUT",
       }),
     }),
-    removeFavourite: build.mutation<RemoveFavouriteApiResponse, RemoveFavouriteApiArg>({
-      query: queryArg => ({
+    removeFavourite: build.mutation<
+      RemoveFavouriteApiResponse,
+      RemoveFavouriteApiArg
+    >({
+      query: (queryArg) => ({
         url: `/favourites/${queryArg.productId}`,
-        method: 'DELETE',
+        method: "DELETE",
       }),
     }),
-    listNotifications: build.query<ListNotificationsApiResponse, ListNotificationsApiArg>({
-      query: queryArg => ({
+    listNotifications: build.query<
+      ListNotificationsApiResponse,
+      ListNotificationsApiArg
+    >({
+      query: (queryArg) => ({
         url: `/notifications`,
         params: {
           limit: queryArg.limit,
@@ -125,41 +140,58 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    requireSocketUpgrade: build.query<RequireSocketUpgradeApiResponse, RequireSocketUpgradeApiArg>({
-      query: () => ({url: `/events`}),
+    requireSocketUpgrade: build.query<
+      RequireSocketUpgradeApiResponse,
+      RequireSocketUpgradeApiArg
+    >({
+      query: () => ({ url: `/events` }),
     }),
-    submitDesignRequest: build.mutation<SubmitDesignRequestApiResponse, SubmitDesignRequestApiArg>({
-      query: queryArg => ({
+    submitDesignRequest: build.mutation<
+      SubmitDesignRequestApiResponse,
+      SubmitDesignRequestApiArg
+    >({
+      query: (queryArg) => ({
         url: `/design-requests`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.designRequestInput,
         headers: {
-          'Idempotency-Key': queryArg['Idempotency-Key'],
+          "Idempotency-Key": queryArg["Idempotency-Key"],
         },
       }),
     }),
-    listDesignRequests: build.query<ListDesignRequestsApiResponse, ListDesignRequestsApiArg>({
-      query: () => ({url: `/design-requests`}),
+    listDesignRequests: build.query<
+      ListDesignRequestsApiResponse,
+      ListDesignRequestsApiArg
+    >({
+      query: () => ({ url: `/design-requests` }),
     }),
-    closeDesignRequest: build.mutation<CloseDesignRequestApiResponse, CloseDesignRequestApiArg>({
-      query: queryArg => ({
+    closeDesignRequest: build.mutation<
+      CloseDesignRequestApiResponse,
+      CloseDesignRequestApiArg
+    >({
+      query: (queryArg) => ({
         url: `/design-requests/${queryArg.requestId}/close`,
-        method: 'POST',
+        method: "POST",
       }),
     }),
-    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
-      query: () => ({url: `/account`, method: 'DELETE'}),
+    deleteAccount: build.mutation<
+      DeleteAccountApiResponse,
+      DeleteAccountApiArg
+    >({
+      query: () => ({ url: `/account`, method: "DELETE" }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({url: `/health`}),
+      query: () => ({ url: `/health` }),
     }),
   }),
   overrideExisting: false,
 });
-export {injectedRtkApi as generatedApi};
-export type ListCategoriesApiResponse = /** status 200 Successful Response */ Category[];
+export { injectedRtkApi as generatedApi };
+export type ListCategoriesApiResponse =
+  /** status 200 Successful Response */ Category[];
 export type ListCategoriesApiArg = void;
-export type ListProductsApiResponse = /** status 200 Successful Response */ ProductPage;
+export type ListProductsApiResponse =
+  /** status 200 Successful Response */ ProductPage;
 export type ListProductsApiArg = {
   limit?: number;
   cursor?: string | null;
@@ -174,26 +206,32 @@ export type ListProductsApiArg = {
   maxDepthCm?: number | null;
   maxHeightCm?: number | null;
 };
-export type GetProductApiResponse = /** status 200 Successful Response */ ProductDetail;
+export type GetProductApiResponse =
+  /** status 200 Successful Response */ ProductDetail;
 export type GetProductApiArg = {
   productId: string;
 };
-export type ListBundlesApiResponse = /** status 200 Successful Response */ BundleListing[];
+export type ListBundlesApiResponse =
+  /** status 200 Successful Response */ BundleListing[];
 export type ListBundlesApiArg = void;
 export type GetBundleApiResponse = /** status 200 Successful Response */ Bundle;
 export type GetBundleApiArg = {
   bundleId: string;
 };
-export type ListShowroomsApiResponse = /** status 200 Successful Response */ Showroom[];
+export type ListShowroomsApiResponse =
+  /** status 200 Successful Response */ Showroom[];
 export type ListShowroomsApiArg = void;
-export type ListAlbumsApiResponse = /** status 200 Successful Response */ Album[];
+export type ListAlbumsApiResponse =
+  /** status 200 Successful Response */ Album[];
 export type ListAlbumsApiArg = void;
-export type SubmitOrderApiResponse = /** status 201 Successful Response */ Order;
+export type SubmitOrderApiResponse =
+  /** status 201 Successful Response */ Order;
 export type SubmitOrderApiArg = {
-  'Idempotency-Key'?: string | null;
+  "Idempotency-Key"?: string | null;
   orderInput: OrderInput;
 };
-export type ListOrdersApiResponse = /** status 200 Successful Response */ OrderPage;
+export type ListOrdersApiResponse =
+  /** status 200 Successful Response */ OrderPage;
 export type ListOrdersApiArg = {
   limit?: number;
   cursor?: string | null;
@@ -202,32 +240,39 @@ export type GetOrderApiResponse = /** status 200 Successful Response */ Order;
 export type GetOrderApiArg = {
   orderId: string;
 };
-export type UpdateOrderApiResponse = /** status 200 Successful Response */ Order;
+export type UpdateOrderApiResponse =
+  /** status 200 Successful Response */ Order;
 export type UpdateOrderApiArg = {
   orderId: string;
   orderChanges: OrderChanges;
 };
-export type CancelOrderApiResponse = /** status 200 Successful Response */ Order;
+export type CancelOrderApiResponse =
+  /** status 200 Successful Response */ Order;
 export type CancelOrderApiArg = {
   orderId: string;
 };
-export type RequestCodeApiResponse = /** status 200 Successful Response */ CodeReceipt;
+export type RequestCodeApiResponse =
+  /** status 200 Successful Response */ CodeReceipt;
 export type RequestCodeApiArg = {
   codeRequest: CodeRequest;
 };
-export type VerifyCodeApiResponse = /** status 200 Successful Response */ SignInResult;
+export type VerifyCodeApiResponse =
+  /** status 200 Successful Response */ SignInResult;
 export type VerifyCodeApiArg = {
   codeVerification: CodeVerification;
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
-export type GetProfileApiResponse = /** status 200 Successful Response */ Profile;
+export type GetProfileApiResponse =
+  /** status 200 Successful Response */ Profile;
 export type GetProfileApiArg = void;
-export type UpdateProfileApiResponse = /** status 200 Successful Response */ Profile;
+export type UpdateProfileApiResponse =
+  /** status 200 Successful Response */ Profile;
 export type UpdateProfileApiArg = {
   profileChanges: ProfileChanges;
 };
-export type ListFavouritesApiResponse = /** status 200 Successful Response */ Product[];
+export type ListFavouritesApiResponse =
+  /** status 200 Successful Response */ Product[];
 export type ListFavouritesApiArg = void;
 export type AddFavouriteApiResponse = unknown;
 export type AddFavouriteApiArg = {
@@ -237,7 +282,8 @@ export type RemoveFavouriteApiResponse = unknown;
 export type RemoveFavouriteApiArg = {
   productId: string;
 };
-export type ListNotificationsApiResponse = /** status 200 Successful Response */ NotificationPage;
+export type ListNotificationsApiResponse =
+  /** status 200 Successful Response */ NotificationPage;
 export type ListNotificationsApiArg = {
   limit?: number;
   cursor?: string | null;
@@ -245,14 +291,17 @@ export type ListNotificationsApiArg = {
 };
 export type RequireSocketUpgradeApiResponse = unknown;
 export type RequireSocketUpgradeApiArg = void;
-export type SubmitDesignRequestApiResponse = /** status 201 Successful Response */ DesignRequest;
+export type SubmitDesignRequestApiResponse =
+  /** status 201 Successful Response */ DesignRequest;
 export type SubmitDesignRequestApiArg = {
-  'Idempotency-Key'?: string | null;
+  "Idempotency-Key"?: string | null;
   designRequestInput: DesignRequestInput;
 };
-export type ListDesignRequestsApiResponse = /** status 200 Successful Response */ DesignRequest[];
+export type ListDesignRequestsApiResponse =
+  /** status 200 Successful Response */ DesignRequest[];
 export type ListDesignRequestsApiArg = void;
-export type CloseDesignRequestApiResponse = /** status 200 Successful Response */ DesignRequest;
+export type CloseDesignRequestApiResponse =
+  /** status 200 Successful Response */ DesignRequest;
 export type CloseDesignRequestApiArg = {
   requestId: string;
 };
@@ -274,7 +323,7 @@ export type FieldError = {
   message: string;
 };
 export type InvalidInputBody = {
-  code: 'invalid_input';
+  code: "invalid_input";
   message: string;
   fields: FieldError[];
 };
@@ -282,7 +331,7 @@ export type ErrorBody = {
   code: string;
   message: string;
 };
-export type Availability = 'in_stock' | 'low_stock' | 'out_of_stock';
+export type Availability = "in_stock" | "low_stock" | "out_of_stock";
 export type Product = {
   id: string;
   sku: string;
@@ -311,7 +360,7 @@ export type ProductPage = {
   /** No product has every word of `q`; these are the closest. */
   is_partial_match: boolean;
 };
-export type ProductSort = 'newest' | 'price_asc' | 'price_desc';
+export type ProductSort = "newest" | "price_asc" | "price_desc";
 export type BundleSummary = {
   id: string;
   title: string;
@@ -378,7 +427,7 @@ export type Showroom = {
   phone: string | null;
   active: boolean;
 };
-export type AlbumKind = 'photo' | 'video';
+export type AlbumKind = "photo" | "video";
 export type PhotoTag = {
   product_id: string;
   x: number;
@@ -404,7 +453,11 @@ export type Album = {
   active: boolean;
 };
 export type OrderStatus =
-  'submitted' | 'confirmed' | 'ready_for_collection' | 'collected' | 'cancelled';
+  | "submitted"
+  | "confirmed"
+  | "ready_for_collection"
+  | "collected"
+  | "cancelled";
 export type OrderLineProduct = {
   sku: string;
   thumbnail_url: string | null;
@@ -447,7 +500,7 @@ export type ProductStock = {
   stock_qty: number;
 };
 export type InsufficientStockBody = {
-  code: 'insufficient_stock';
+  code: "insufficient_stock";
   message: string;
   product_ids: string[];
   stock: ProductStock[];
@@ -457,18 +510,18 @@ export type ProductPrice = {
   price_pesewas: number;
 };
 export type PriceChangedBody = {
-  code: 'price_changed';
+  code: "price_changed";
   message: string;
   prices: ProductPrice[];
   subtotal_pesewas: number;
 };
 export type TooManySubmittedOrdersBody = {
-  code: 'too_many_submitted_orders';
+  code: "too_many_submitted_orders";
   message: string;
   max_submitted_orders: number;
 };
 export type ShowroomUnavailableBody = {
-  code: 'showroom_unavailable';
+  code: "showroom_unavailable";
   message: string;
 };
 export type OrderLineInput = {
@@ -489,14 +542,14 @@ export type OrderPage = {
   next_cursor: string | null;
 };
 export type OrderClosedBody = {
-  code: 'order_closed';
+  code: "order_closed";
   message: string;
 };
 export type OrderChanges = {
   collector_name?: string | null;
 };
 export type InvalidTransitionBody = {
-  code: 'invalid_transition';
+  code: "invalid_transition";
   message: string;
   current_status: string;
 };
@@ -504,7 +557,7 @@ export type CodeReceipt = {
   resend_after_seconds: number;
 };
 export type RateLimitedBody = {
-  code: 'rate_limited';
+  code: "rate_limited";
   message: string;
   retry_after_seconds: number;
 };
@@ -533,21 +586,21 @@ export type ProfileChanges = {
   notify?: boolean;
 };
 export type TooManyFavouritesBody = {
-  code: 'too_many_favourites';
+  code: "too_many_favourites";
   message: string;
   max_favourites: number;
 };
 export type NotificationKind =
-  | 'order_confirmed'
-  | 'order_ready'
-  | 'order_collected'
-  | 'order_cancelled'
-  | 'collection_reminder'
-  | 'design_request_answered'
-  | 'back_in_stock'
-  | 'price_drop'
-  | 'favourites_updated';
-export type SubjectType = 'order' | 'design_request' | 'product' | 'favourites';
+  | "order_confirmed"
+  | "order_ready"
+  | "order_collected"
+  | "order_cancelled"
+  | "collection_reminder"
+  | "design_request_answered"
+  | "back_in_stock"
+  | "price_drop"
+  | "favourites_updated";
+export type SubjectType = "order" | "design_request" | "product" | "favourites";
 export type Notification = {
   id: string;
   kind: NotificationKind;
@@ -566,29 +619,38 @@ export type SocketCredentials = {
   push_token?: string | null;
 };
 export type ReadyMessage = {
-  type: 'ready';
+  type: "ready";
 };
 export type OrderUpdatedMessage = {
-  type: 'order_updated';
+  type: "order_updated";
   order_id: string;
 };
 export type DesignRequestUpdatedMessage = {
-  type: 'design_request_updated';
+  type: "design_request_updated";
   design_request_id: string;
 };
 export type PushMessage = {
-  type: 'push';
+  type: "push";
   notification: Notification;
 };
 export type SocketMessage =
-  ReadyMessage | OrderUpdatedMessage | DesignRequestUpdatedMessage | PushMessage;
+  | ReadyMessage
+  | OrderUpdatedMessage
+  | DesignRequestUpdatedMessage
+  | PushMessage;
 export type SocketProtocol = {
   client_message: SocketCredentials;
   server_message: SocketMessage;
 };
 export type DesignStyle =
-  'modern' | 'minimalist' | 'African contemporary' | 'boho' | 'classic' | 'Scandinavian' | 'other';
-export type DesignRequestStatus = 'sent' | 'in_review' | 'answered' | 'closed';
+  | "modern"
+  | "minimalist"
+  | "African contemporary"
+  | "boho"
+  | "classic"
+  | "Scandinavian"
+  | "other";
+export type DesignRequestStatus = "sent" | "in_review" | "answered" | "closed";
 export type DesignRequestItem = {
   product_id: string;
   qty: number;
@@ -611,7 +673,7 @@ export type DesignRequest = {
   total_pesewas: number;
 };
 export type TooManyOpenRequestsBody = {
-  code: 'too_many_open_requests';
+  code: "too_many_open_requests";
   message: string;
   max_sent_requests: number;
 };
@@ -624,5 +686,5 @@ export type DesignRequestInput = {
   contact_time: string;
 };
 export type Health = {
-  status: 'ok';
+  status: "ok";
 };

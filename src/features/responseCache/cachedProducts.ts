@@ -16,6 +16,7 @@ function extractProducts({endpointName, value}: CacheEntry): Product[] {
       return (value as ProductPage).items;
     case 'listProductPages':
       return flattenPages(value as {pages: ProductPage[]});
+    case 'listFavourites':
     case 'listProductsByIds':
       return value as Product[];
     default:

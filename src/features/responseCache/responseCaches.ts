@@ -2,9 +2,10 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 
 import {persistSlice} from '@/features/persistence/persistSlice';
 import {endSession} from '@/features/session/sessionSlice';
-import {accountApi} from '@/services/accountApi';
 import {baseApi} from '@/services/baseApi';
 import {catalogApi} from '@/services/catalogApi';
+import {generatedApi} from '@/services/generatedApi';
+import {notificationsApi} from '@/services/notificationsApi';
 import {ordersApi} from '@/services/ordersApi';
 
 import {
@@ -20,6 +21,7 @@ const catalogCacheSlice = createResponseCacheSlice({
   endpoints: [
     catalogApi.endpoints.getBundle,
     catalogApi.endpoints.getProduct,
+    catalogApi.endpoints.listAlbums,
     catalogApi.endpoints.listBundles,
     catalogApi.endpoints.listCategories,
     catalogApi.endpoints.listProductPages,
@@ -32,7 +34,10 @@ const catalogCacheSlice = createResponseCacheSlice({
 const customerCacheSlice = createResponseCacheSlice({
   name: 'customerCache',
   endpoints: [
-    accountApi.endpoints.getProfile,
+    generatedApi.endpoints.getProfile,
+    generatedApi.endpoints.listDesignRequests,
+    generatedApi.endpoints.listFavourites,
+    notificationsApi.endpoints.listNotificationPages,
     ordersApi.endpoints.getOrder,
     ordersApi.endpoints.listOrderPages,
   ],

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {AvailabilityBadge} from '@/components/AvailabilityBadge';
+import {FavouriteButton} from '@/components/FavouriteButton';
 import {QuantityStepper} from '@/components/QuantityStepper';
 import {ScrollContent} from '@/components/ScrollContent';
 import {Section} from '@/components/Section';
@@ -27,7 +28,13 @@ export function ProductDetails({product, bundles}: {product: Product; bundles: B
 
   return (
     <>
-      <ScrollContent hero={<ProductCarousel product={product} />}>
+      <ScrollContent
+        hero={
+          <View>
+            <ProductCarousel product={product} />
+            <FavouriteButton product={product} />
+          </View>
+        }>
         <View className="gap-2">
           <AppText variant="title">{product.name}</AppText>
           <View className="flex-row flex-wrap items-center justify-between gap-3">

@@ -1,0 +1,5 @@
+import {createSlice} from '@reduxjs/toolkit';
+
+const recentSearchesSlice = createSlice({name: 'recentSearches', initialState: {}, reducers: {}});
+
+export const recentSearchesReducer = recentSearchesSlice.reducer;

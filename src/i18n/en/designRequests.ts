@@ -1,0 +1,3 @@
+export const designRequests = {
+  title: 'My requests',
+};

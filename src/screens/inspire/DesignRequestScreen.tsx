@@ -1,0 +1,3 @@
+export function DesignRequestScreen() {
+  return null;
+}

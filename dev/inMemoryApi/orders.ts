@@ -28,6 +28,7 @@ export function buildOrder(fields: Partial<Order> = {}): Order {
     status: 'submitted',
     collection_code: '482915',
     collect_by: null,
+    is_overdue: false,
     collector_name: null,
     note: null,
     subtotal_pesewas: 78000,

@@ -17,20 +17,33 @@ export function SettingsGroup({label, children}: {label: string; children: React
   );
 }
 
-type SettingsLinkProps = {icon: IconName; title: string; onPress: () => void};
+type SettingsLinkProps = {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+  /** null for an action that opens no screen. */
+  trailingIcon?: IconName | null;
+  isDestructive?: boolean;
+};
 
-export function SettingsLink({icon, title, onPress}: SettingsLinkProps) {
+export function SettingsLink({
+  icon,
+  title,
+  onPress,
+  trailingIcon = 'chevron-right',
+  isDestructive = false,
+}: SettingsLinkProps) {
   return (
     <Pressable
       role="button"
       aria-label={title}
       onPress={onPress}
       className="flex-row items-center gap-3 px-4 py-3 active:opacity-70">
-      <IconTile icon={icon} />
-      <AppText variant="strong" className="flex-1">
+      <IconTile icon={icon} tone={isDestructive ? 'error' : 'accent-text'} />
+      <AppText variant="strong" color={isDestructive ? 'error' : 'foreground'} className="flex-1">
         {title}
       </AppText>
-      <Icon name="chevron-right" color="muted" />
+      {trailingIcon && <Icon name={trailingIcon} color="muted" />}
     </Pressable>
   );
 }

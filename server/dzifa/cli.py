@@ -10,6 +10,7 @@ import uvicorn
 from dzifa.accounts.phone import normalize_phone
 from dzifa.config import load_settings
 from dzifa.errors import ApiError, ConfigurationError
+from dzifa.inventory.commands import commands as inventory_commands
 from dzifa.migrations.runner import check_schema_version, upgrade_database
 from dzifa.senders.interfaces import SendError
 from dzifa.senders.sms import HttpSmsSender
@@ -18,6 +19,7 @@ from dzifa.staff.commands import commands as staff_commands
 # Typer's own tracebacks print local variables, which include the settings.
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(staff_commands)
+cli.add_typer(inventory_commands)
 
 
 @cli.command("migrate")

@@ -1,6 +1,6 @@
 """Reads of albums."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import ARRAY, Select, Uuid, any_, literal, select
@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from dzifa.catalog.models import Product
+from dzifa.errors import NotFoundError
 from dzifa.inspiration import schemas
 from dzifa.inspiration.models import Album, AlbumPhoto
 from dzifa.media.urls import get_thumbnail_url
@@ -20,6 +21,18 @@ def select_albums() -> Select[Album]:
         .options(selectinload(Album.photos).joinedload(AlbumPhoto.tags))
         .order_by(Album.created_at.desc(), Album.id)
     )
+
+
+async def list_all_albums(session: AsyncSession) -> Sequence[Album]:
+    return (await session.scalars(select_albums())).all()
+
+
+async def get_album(session: AsyncSession, *, album_id: UUID) -> Album:
+    statement = select_albums().where(Album.id == album_id)
+    album = await session.scalar(statement.execution_options(populate_existing=True))
+    if album is None:
+        raise NotFoundError("Album", album_id)
+    return album
 
 
 def serialize_photo(url: str, photo: AlbumPhoto | None) -> schemas.AlbumPhoto:

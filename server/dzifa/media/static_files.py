@@ -1,6 +1,11 @@
+import mimetypes
+
 from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
 from starlette.types import Scope
+
+# Python before 3.13 knows this type only if the host has a mime.types file that lists it.
+mimetypes.add_type("image/webp", ".webp")
 
 
 class ImmutableStaticFiles(StaticFiles):

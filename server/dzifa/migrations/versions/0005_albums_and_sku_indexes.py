@@ -1,4 +1,4 @@
-"""Albums"""
+"""Albums and SKU indexes"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -81,3 +81,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("photo_id", "product_id", name=op.f("pk_photo_tags")),
     )
     op.create_index(op.f("ix_photo_tags_product_id"), "photo_tags", ["product_id"], unique=False)
+
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    op.create_index(
+        "uq_products_normalized_sku", "products", [sa.text("lower(btrim(sku))")], unique=True
+    )
+    op.create_index(
+        "ix_products_sku_trigrams",
+        "products",
+        ["sku"],
+        postgresql_using="gin",
+        postgresql_ops={"sku": "gin_trgm_ops"},
+    )

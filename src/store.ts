@@ -52,6 +52,11 @@ function createSessionEndListener() {
   return listener;
 }
 
+/** Reports whether storage holds a customer's data although the token is missing or unreadable. */
+function hasOrphanedCustomerData(state: RootState): boolean {
+  return !selectIsSignedIn(state) && state.customerCache.entries.length > 0;
+}
+
 export function createStore(deviceServices: DeviceServices) {
   const flushStorage = (): Promise<void> => persistor.flush();
   const store = configureStore({
@@ -69,8 +74,7 @@ export function createStore(deviceServices: DeviceServices) {
 
   const persistor: Persistor = persistStore(store, null, () => {
     const state = store.getState();
-    // A token that is missing or unreadable must not leave its customer's data behind.
-    store.dispatch(selectIsSignedIn(state) ? restoreCachedResponses(state) : endSession());
+    store.dispatch(hasOrphanedCustomerData(state) ? endSession() : restoreCachedResponses(state));
   });
   return {store, persistor};
 }

@@ -3,12 +3,13 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
+from datetime import UTC
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, Field, TypeAdapter
+from pydantic import AfterValidator, AwareDatetime, BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import Select, tuple_
+from sqlalchemy import ColumnElement, Select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -19,8 +20,12 @@ ItemT = TypeVar("ItemT")
 CursorT = TypeVar("CursorT")
 
 BigInt = Annotated[int, Field(strict=True, ge=0, lt=2**63)]
+# PostgreSQL refuses a UTC offset of 16 hours or more.
+UtcDatetime = Annotated[
+    AwareDatetime, Field(strict=True), AfterValidator(lambda value: value.astimezone(UTC))
+]
 INTEGER_CURSOR = TypeAdapter(tuple[BigInt, UUID])
-TIMESTAMP_CURSOR = TypeAdapter(tuple[Annotated[AwareDatetime, Field(strict=True)], UUID])
+TIMESTAMP_CURSOR = TypeAdapter(tuple[UtcDatetime, UUID])
 
 
 class PageQuery(BaseModel):
@@ -47,6 +52,15 @@ class Keyset:
     cursor_type: TypeAdapter[Any]
     is_descending: bool = False
 
+    def build_condition(self, position: Any) -> ColumnElement[bool]:
+        """Return the condition for the rows that follow `position`, a pair of column values."""
+        key = tuple_(*self.columns)
+        condition: ColumnElement[bool] = key < position if self.is_descending else key > position
+        return condition
+
+    def get_position(self, item: object) -> list[Any]:
+        return [getattr(item, column.key) for column in self.columns]
+
 
 def encode_cursor(position: object) -> str:
     return urlsafe_b64encode(to_json(position)).decode()
@@ -55,7 +69,7 @@ def encode_cursor(position: object) -> str:
 def decode_cursor(cursor: str, cursor_type: TypeAdapter[CursorT]) -> CursorT:
     try:
         return cursor_type.validate_json(urlsafe_b64decode(cursor))
-    except ValueError:
+    except (ValueError, OverflowError):
         raise InvalidInputError({"cursor": "Must be a next_cursor of the same list."}) from None
 
 
@@ -65,12 +79,10 @@ async def fetch_page(
     """Return the `query.limit` entities of `statement` that follow `query.cursor`."""
     if query.cursor:
         position = decode_cursor(query.cursor, keyset.cursor_type)
-        key = tuple_(*keyset.columns)
-        statement = statement.where(key < position if keyset.is_descending else key > position)
+        statement = statement.where(keyset.build_condition(position))
     ordering = [column.desc() if keyset.is_descending else column for column in keyset.columns]
     rows = (await session.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
     if len(rows) <= query.limit:
         return Page(rows, next_cursor=None)
     items = rows[: query.limit]
-    last_position = [getattr(items[-1], column.key) for column in keyset.columns]
-    return Page(items, next_cursor=encode_cursor(last_position))
+    return Page(items, next_cursor=encode_cursor(keyset.get_position(items[-1])))

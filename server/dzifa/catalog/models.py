@@ -2,7 +2,16 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, FetchedValue, ForeignKey, Index, Numeric, text
+from sqlalchemy import (
+    CheckConstraint,
+    Computed,
+    FetchedValue,
+    ForeignKey,
+    Index,
+    Numeric,
+    Text,
+    text,
+)
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -11,6 +20,13 @@ from dzifa.media.urls import get_thumbnail_url
 from dzifa.schemas import MAX_PRICE_PESEWAS
 
 Centimetres = Annotated[float, mapped_column(Numeric(7, 2, asdecimal=False))]
+
+# Every lookup in a GIN index scans its whole pending list, whose default limit is 4,096 kB.
+GIN_OPTIONS = {"gin_pending_list_limit": 64}
+
+
+def get_first_thumbnail_url(image_urls: list[str]) -> str | None:
+    return get_thumbnail_url(image_urls[0]) if image_urls else None
 
 
 class Availability(StrEnum):
@@ -45,7 +61,7 @@ class Product(Base):
         Index(None, "category_id", "created_at", "id"),
         Index(None, "price_pesewas", "id"),
         Index(None, "created_at", "id"),
-        Index(None, "search_vector", postgresql_using="gin"),
+        Index(None, "search_vector", postgresql_using="gin", postgresql_with=GIN_OPTIONS),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
@@ -80,13 +96,10 @@ class Product(Base):
     search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
 
     category: Mapped[Category] = relationship(lazy="raise")
-    bundles: Mapped[list["Bundle"]] = relationship(
-        secondary="bundle_items", order_by="Bundle.title", lazy="raise", viewonly=True
-    )
 
     @property
     def thumbnail_url(self) -> str | None:
-        return get_thumbnail_url(self.image_urls[0]) if self.image_urls else None
+        return get_first_thumbnail_url(self.image_urls)
 
     @property
     def available_qty(self) -> int:
@@ -98,8 +111,18 @@ class SearchWord(Base):
     """A word of the active products. `refresh_search_vocabulary` maintains the table."""
 
     __tablename__ = "search_words"
+    __table_args__ = (
+        Index(
+            None,
+            "word",
+            postgresql_using="gin",
+            postgresql_ops={"word": "gin_trgm_ops"},
+            postgresql_with=GIN_OPTIONS,
+        ),
+    )
 
-    word: Mapped[str] = mapped_column(primary_key=True)
+    # The C collation lets a prefix search use the primary key.
+    word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     product_count: Mapped[int]
 
 

@@ -1,12 +1,34 @@
 """Filtered, sorted and paged lists of active products."""
 
-from sqlalchemy import Select, select
-from sqlalchemy.ext.asyncio import AsyncSession
+from collections.abc import Iterable
+from functools import lru_cache
+from typing import Annotated, Any
 
-from dzifa.catalog import search
+from pydantic import Field, TypeAdapter
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Select,
+    Text,
+    Uuid,
+    any_,
+    asc,
+    bindparam,
+    desc,
+    func,
+    select,
+    tuple_,
+)
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from dzifa.catalog import schemas, search
+from dzifa.catalog.json_rows import RowSelect, select_json_array, select_model_columns
 from dzifa.catalog.models import Category, Product
-from dzifa.catalog.schemas import ProductQuery, ProductSort
-from dzifa.pagination import INTEGER_CURSOR, TIMESTAMP_CURSOR, Keyset, Page, fetch_page
+from dzifa.catalog.schemas import ProductPage, ProductQuery, ProductSort
+from dzifa.pagination import INTEGER_CURSOR, TIMESTAMP_CURSOR, Keyset, decode_cursor, encode_cursor
+
+PRODUCT_LIST = TypeAdapter(list[schemas.Product])
+OFFSET_CURSOR: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(strict=True, ge=0, lt=2**31)])
 
 KEYSETS_BY_SORT = {
     ProductSort.NEWEST: Keyset(
@@ -18,37 +40,99 @@ KEYSETS_BY_SORT = {
     ),
 }
 
+SEARCH_TEXT = bindparam("q", type_=Text)
+PRODUCT_IDS = bindparam("ids", type_=ARRAY(Uuid))
+# A subquery, unlike a join, lets PostgreSQL read the category's index in sort order.
+CATEGORY_ID = select(Category.id).where(Category.slug == bindparam("category"), Category.active)
 
-def select_filtered_products(query: ProductQuery) -> Select[Product]:
-    statement = select(Product).where(Product.active)
-    if query.category:
-        # A subquery, unlike a join, lets PostgreSQL read the category's index in sort order.
-        category_id = select(Category.id).where(Category.slug == query.category, Category.active)
-        statement = statement.where(Product.category_id == category_id.scalar_subquery())
-    if query.ids:
-        statement = statement.where(Product.id.in_(query.ids))
-    if query.in_stock:
-        statement = statement.where(Product.stock_qty > 0)
-    if query.min_price_pesewas is not None:
-        statement = statement.where(Product.price_pesewas >= query.min_price_pesewas)
-    for column, maximum in (
-        (Product.price_pesewas, query.max_price_pesewas),
-        (Product.width_cm, query.max_width_cm),
-        (Product.depth_cm, query.max_depth_cm),
-        (Product.height_cm, query.max_height_cm),
-    ):
-        if maximum is not None:
-            statement = statement.where(column <= maximum)
-    return statement
+# Each key is a field of ProductQuery, and the name of the parameter that takes its value.
+CONDITIONS_BY_FILTER = {
+    "category": Product.category_id == CATEGORY_ID.scalar_subquery(),
+    "q": search.build_match_condition(SEARCH_TEXT),
+    "ids": Product.id == any_(PRODUCT_IDS),
+    "in_stock": Product.stock_qty > 0,
+    "min_price_pesewas": Product.price_pesewas >= bindparam("min_price_pesewas"),
+    "max_price_pesewas": Product.price_pesewas <= bindparam("max_price_pesewas"),
+    "max_width_cm": Product.width_cm <= bindparam("max_width_cm"),
+    "max_depth_cm": Product.depth_cm <= bindparam("max_depth_cm"),
+    "max_height_cm": Product.height_cm <= bindparam("max_height_cm"),
+}
 
 
-async def list_products(session: AsyncSession, *, query: ProductQuery) -> Page[Product]:
-    statement = select_filtered_products(query)
-    if query.q:
-        statement = statement.where(search.build_match_condition(query.q))
-        if query.sort is None:
-            return await search.fetch_ranked_page(
-                session, statement, search_text=query.q, query=query
-            )
-    keyset = KEYSETS_BY_SORT[query.sort or ProductSort.NEWEST]
-    return await fetch_page(session, statement, keyset=keyset, query=query)
+def get_filter_values(query: ProductQuery) -> dict[str, Any]:
+    values = query.model_dump(include=set(CONDITIONS_BY_FILTER), exclude_defaults=True)
+    return {name: value for name, value in values.items() if value != ""}
+
+
+def build_filter_conditions(filter_names: Iterable[str]) -> list[ColumnElement[bool]]:
+    return [Product.active.is_(True), *(CONDITIONS_BY_FILTER[name] for name in filter_names)]
+
+
+def select_products(filter_names: Iterable[str]) -> RowSelect:
+    statement = select_model_columns(Product, schemas.Product)
+    return statement.where(*build_filter_conditions(filter_names))
+
+
+# Statements are cached because building one costs about as much CPU time as running it.
+@lru_cache
+def build_sorted_statement(
+    filter_names: tuple[str, ...], sort: ProductSort, has_cursor: bool
+) -> Select[str]:
+    keyset = KEYSETS_BY_SORT[sort]
+    statement = select_products(filter_names)
+    if has_cursor:
+        position = tuple_(*(bindparam(column.key, type_=column.type) for column in keyset.columns))
+        statement = statement.where(keyset.build_condition(position))
+    if "q" in filter_names:
+        # OFFSET 0 makes PostgreSQL find the matches first. Otherwise it may read the whole table
+        # in sort order, looking for a rare word.
+        statement = select(statement.offset(0).subquery())
+    direction = desc if keyset.is_descending else asc
+    ordering = [direction(statement.selected_columns[column.key]) for column in keyset.columns]
+    return select_json_array(statement.order_by(*ordering).limit(bindparam("limit")))
+
+
+@lru_cache
+def build_ranked_statement(filter_names: tuple[str, ...]) -> Select[str]:
+    statement = select_products(filter_names)
+    if "q" in filter_names:
+        statement = statement.order_by(*search.build_relevance_ordering(SEARCH_TEXT))
+    else:
+        statement = statement.order_by(func.array_position(PRODUCT_IDS, Product.id))
+    return select_json_array(statement.offset(bindparam("offset")).limit(bindparam("limit")))
+
+
+async def fetch_products(
+    connection: AsyncConnection, statement: Select[str], parameters: dict[str, Any], *, limit: int
+) -> tuple[list[schemas.Product], bool]:
+    """Return up to `limit` products, and whether more follow."""
+    result = await connection.execute(statement, parameters | {"limit": limit + 1})
+    products = PRODUCT_LIST.validate_json(result.scalar_one())
+    return products[:limit], len(products) > limit
+
+
+async def list_sorted_products(
+    connection: AsyncConnection, *, query: ProductQuery, sort: ProductSort
+) -> ProductPage:
+    keyset = KEYSETS_BY_SORT[sort]
+    parameters = get_filter_values(query)
+    statement = build_sorted_statement(tuple(parameters), sort, has_cursor=bool(query.cursor))
+    if query.cursor:
+        position = decode_cursor(query.cursor, keyset.cursor_type)
+        parameters.update(zip([column.key for column in keyset.columns], position, strict=True))
+    items, has_more = await fetch_products(connection, statement, parameters, limit=query.limit)
+    next_cursor = encode_cursor(keyset.get_position(items[-1])) if has_more else None
+    return ProductPage(items=items, next_cursor=next_cursor)
+
+
+async def list_search_results(connection: AsyncConnection, *, query: ProductQuery) -> ProductPage:
+    """Order by `query.sort`, else by relevance to `query.q`, else as in `query.ids`."""
+    if query.sort:
+        return await list_sorted_products(connection, query=query, sort=query.sort)
+    parameters = get_filter_values(query)
+    statement = build_ranked_statement(tuple(parameters))
+    offset = decode_cursor(query.cursor, OFFSET_CURSOR) if query.cursor else 0
+    parameters["offset"] = offset
+    items, has_more = await fetch_products(connection, statement, parameters, limit=query.limit)
+    next_cursor = encode_cursor(offset + query.limit) if has_more else None
+    return ProductPage(items=items, next_cursor=next_cursor)

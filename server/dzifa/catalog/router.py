@@ -4,10 +4,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from dzifa.catalog import bundles, product_lists, schemas, service
-from dzifa.catalog.models import Bundle, Category, Product, Showroom
-from dzifa.pagination import Page
-from dzifa.web.dependencies import ReadSession
+from dzifa.catalog import bundles, product_search, schemas, service
+from dzifa.catalog.models import Bundle, Category, Showroom
+from dzifa.web.dependencies import ReadConnection, ReadSession
 
 router = APIRouter(tags=["catalog"])
 
@@ -17,16 +16,16 @@ async def list_categories(session: ReadSession) -> Sequence[Category]:
     return await service.list_categories(session)
 
 
-@router.get("/products", response_model=schemas.ProductPage)
+@router.get("/products")
 async def list_products(
-    query: Annotated[schemas.ProductQuery, Query()], session: ReadSession
-) -> Page[Product]:
-    return await product_lists.list_products(session, query=query)
+    query: Annotated[schemas.ProductQuery, Query()], connection: ReadConnection
+) -> schemas.ProductPage:
+    return await product_search.find_products(connection, query=query)
 
 
-@router.get("/products/{product_id}", response_model=schemas.ProductDetail)
-async def get_product(product_id: UUID, session: ReadSession) -> Product:
-    return await service.get_product_with_bundles(session, product_id=product_id)
+@router.get("/products/{product_id}")
+async def get_product(product_id: UUID, connection: ReadConnection) -> schemas.ProductDetail:
+    return await service.get_product_detail(connection, product_id=product_id)
 
 
 @router.get("/bundles", response_model=list[schemas.BundleListing])

@@ -5,7 +5,8 @@ from uuid import UUID
 
 from pydantic import Field
 
-from dzifa.catalog.models import Availability
+from dzifa.catalog.models import Availability, get_first_thumbnail_url
+from dzifa.media.urls import get_thumbnail_url
 from dzifa.pagination import PageQuery, PageResponse
 from dzifa.schemas import MAX_PRICE_PESEWAS, ResponseModel, Text
 
@@ -38,7 +39,9 @@ class Product(ResponseModel):
     materials: str | None
     tags: list[str]
     image_urls: list[str]
-    thumbnail_url: str | None
+    thumbnail_url: str | None = Field(
+        default_factory=lambda fields: get_first_thumbnail_url(fields["image_urls"])
+    )
     active: bool
     created_at: datetime
     updated_at: datetime
@@ -79,7 +82,9 @@ class BundleSummary(ResponseModel):
     title: str
     room_type: str
     cover_url: str | None
-    thumbnail_url: str | None
+    thumbnail_url: str | None = Field(
+        default_factory=lambda fields: get_thumbnail_url(fields["cover_url"])
+    )
 
 
 class BundleItem(ResponseModel):

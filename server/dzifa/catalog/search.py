@@ -1,26 +1,78 @@
-"""Full-text search over product name, category and tags."""
+"""Full-text matching over product name, category and tags.
 
-from pydantic import TypeAdapter
-from sqlalchemy import ColumnElement, Select, func
-from sqlalchemy.ext.asyncio import AsyncSession
+The SQL functions that this module calls are defined in the migrations, beside the trigger that
+fills `products.search_vector`, so that queries and products are normalised by the same code.
+"""
+
+from dataclasses import dataclass
+from typing import Any, Literal
+
+from sqlalchemy import ColumnElement, ScalarSelect, func, select, text
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dzifa.catalog.models import Product
-from dzifa.pagination import BigInt, Page, PageQuery, decode_cursor, encode_cursor
 
-OFFSET_CURSOR: TypeAdapter[int] = TypeAdapter(BigInt)
+SearchText = str | ColumnElement[str]
+
+# The vocabulary may lag and holds no prefixes, so a word that it lacks is counted in products.
+TERMS_STATEMENT = text("""
+    SELECT word, coalesce(term::text, '') AS tsquery, coalesce(
+        (SELECT product_count FROM search_words WHERE word = terms.word AND term IS NOT NULL),
+        (SELECT count(*) FROM products WHERE active AND search_vector @@ term)
+    ) AS product_count
+    FROM parse_search_terms(:search_text) AS terms
+    ORDER BY ordinal
+""")
 
 
-def build_match_condition(search_text: str) -> ColumnElement[bool]:
-    return Product.search_vector.bool_op("@@")(func.build_search_query(search_text))
+@dataclass(frozen=True)
+class SearchTerm:
+    """A normalised word of a search. `tsquery` matches its longer forms, stem and synonyms."""
+
+    word: str
+    tsquery: str
+    product_count: int
+
+    @property
+    def is_stop_word(self) -> bool:
+        return not self.tsquery
 
 
-async def fetch_ranked_page(
-    session: AsyncSession, statement: Select[Product], *, search_text: str, query: PageQuery
-) -> Page[Product]:
-    """Page through `statement` by descending relevance to `search_text`."""
-    offset = decode_cursor(query.cursor, OFFSET_CURSOR) if query.cursor else 0
-    rank = func.ts_rank(Product.search_vector, func.build_search_query(search_text))
-    statement = statement.order_by(rank.desc(), Product.id).offset(offset).limit(query.limit + 1)
-    products = (await session.scalars(statement)).all()
-    next_cursor = encode_cursor(offset + query.limit) if len(products) > query.limit else None
-    return Page(products[: query.limit], next_cursor)
+def select_tsquery(
+    search_text: SearchText, operator: Literal["&", "|", "<->"]
+) -> ScalarSelect[str]:
+    """Join the terms of `search_text` with `operator`. A subquery runs once, not for each row."""
+    return select(func.build_search_query(search_text, operator)).scalar_subquery()
+
+
+def match_tsquery(tsquery: ColumnElement[str]) -> ColumnElement[bool]:
+    return Product.search_vector.bool_op("@@")(tsquery)
+
+
+def build_match_condition(search_text: SearchText) -> ColumnElement[bool]:
+    """Return the condition that a product has every word of `search_text`."""
+    return match_tsquery(select_tsquery(search_text, "&"))
+
+
+def build_relevance_ordering(search_text: SearchText) -> list[ColumnElement[Any]]:
+    """Order products that all have every word of `search_text`, most relevant first."""
+    rank = func.ts_rank(Product.search_vector, select_tsquery(search_text, "|"))
+    has_phrase = match_tsquery(select_tsquery(search_text, "<->"))
+    return [
+        has_phrase.desc(),
+        rank.desc(),
+        func.length(Product.name),
+        Product.created_at.desc(),
+        Product.id.desc(),
+    ]
+
+
+async def parse_search_terms(connection: AsyncConnection, search_text: str) -> list[SearchTerm]:
+    rows = await connection.execute(TERMS_STATEMENT, {"search_text": search_text})
+    return [SearchTerm(*row) for row in rows]
+
+
+async def has_full_match(connection: AsyncConnection, search_text: str) -> bool:
+    # For EXISTS, PostgreSQL would expect an early match and scan the table instead of the index.
+    statement = select(func.count()).where(Product.active, build_match_condition(search_text))
+    return bool(await connection.scalar(statement))

@@ -1,14 +1,19 @@
 """Lookups of categories, showrooms and products."""
 
 from collections.abc import Collection, Sequence
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, literal, select
-from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
+from pydantic import TypeAdapter
+from sqlalchemy import ARRAY, JSON, Select, Uuid, any_, bindparam, cast, literal, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from dzifa.catalog.models import Bundle, Category, Product, Showroom
+from dzifa.catalog import schemas
+from dzifa.catalog.json_rows import select_json_array, select_model_columns
+from dzifa.catalog.models import Bundle, BundleItem, Category, Product, Showroom
 from dzifa.errors import NotFoundError
+
+PRODUCT_DETAILS = TypeAdapter(list[schemas.ProductDetail])
 
 
 async def list_categories(session: AsyncSession) -> Sequence[Category]:
@@ -28,16 +33,30 @@ async def get_active_product(session: AsyncSession, *, product_id: UUID) -> Prod
     return product
 
 
-async def get_product_with_bundles(session: AsyncSession, *, product_id: UUID) -> Product:
-    products = await session.scalars(
-        select(Product)
-        .where(Product.id == product_id, Product.active)
-        .options(joinedload(Product.bundles.and_(Bundle.active)))
+@cache
+def build_detail_statement() -> Select[str]:
+    bundles = (
+        select_model_columns(Bundle, schemas.BundleSummary)
+        .join(BundleItem)
+        .where(BundleItem.product_id == bindparam("product_id"), Bundle.active)
+        .order_by(Bundle.title)
     )
-    product = products.unique().one_or_none()
-    if product is None:
+    product = (
+        select_model_columns(Product, schemas.Product)
+        .add_columns(cast(select_json_array(bundles).scalar_subquery(), JSON).label("bundles"))
+        .where(Product.id == bindparam("product_id"), Product.active)
+    )
+    return select_json_array(product)
+
+
+async def get_product_detail(
+    connection: AsyncConnection, *, product_id: UUID
+) -> schemas.ProductDetail:
+    result = await connection.execute(build_detail_statement(), {"product_id": product_id})
+    products = PRODUCT_DETAILS.validate_json(result.scalar_one())
+    if not products:
         raise NotFoundError("Product", product_id)
-    return product
+    return products[0]
 
 
 async def lock_products(

@@ -4,9 +4,17 @@ from sqlalchemy import func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 REFRESH_STATEMENT = text("""
-    WITH current_words AS (
+    WITH product_words AS (
         SELECT word, ndoc AS product_count
         FROM ts_stat('SELECT search_vector FROM products WHERE active')
+        WHERE word ~ '^[a-z]'  -- Excludes numbers and stems.
+    ), synonym_words AS (
+        SELECT unnest(words), product_count
+        FROM search_synonyms JOIN product_words ON word = ANY (words)
+    ), current_words AS (
+        SELECT word, max(product_count) AS product_count
+        FROM (TABLE product_words UNION ALL TABLE synonym_words) AS all_words
+        GROUP BY word
     ), deleted_words AS (
         DELETE FROM search_words WHERE word NOT IN (SELECT word FROM current_words)
     )

@@ -6,7 +6,7 @@ from typing import Annotated, cast
 from fastapi import Depends, Header
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dzifa.config import Settings
 from dzifa.database import Database
@@ -36,6 +36,11 @@ AppDatabase = Annotated[Database, Depends(get_database)]
 ClientIp = Annotated[str | None, Depends(get_client_ip)]
 
 
+async def open_read_connection(database: AppDatabase) -> AsyncIterator[AsyncConnection]:
+    async with database.read_engine.connect() as connection:
+        yield connection
+
+
 async def open_read_session(database: AppDatabase) -> AsyncIterator[AsyncSession]:
     async with database.open_read_session() as session:
         yield session
@@ -47,6 +52,7 @@ async def open_write_session(database: AppDatabase) -> AsyncIterator[AsyncSessio
 
 
 # scope="function" commits before the response is sent, so a failed commit cannot answer 2xx.
+ReadConnection = Annotated[AsyncConnection, Depends(open_read_connection, scope="function")]
 ReadSession = Annotated[AsyncSession, Depends(open_read_session, scope="function")]
 WriteSession = Annotated[AsyncSession, Depends(open_write_session, scope="function")]
 

@@ -4,11 +4,26 @@ from dzifa.catalog.vocabulary import refresh_search_vocabulary
 
 
 @pytest.fixture
-def list_product_names(client):
-    async def list_names(**parameters):
+def get_product_page(client):
+    async def get_page(**parameters):
         response = await client.get("/products", params=parameters)
         assert response.status_code == 200, response.text
-        return [product["name"] for product in response.json()["items"]]
+        return response.json()
+
+    return get_page
+
+
+@pytest.fixture
+def list_product_names(get_product_page):
+    """Return the names on every page of the list."""
+
+    async def list_names(**parameters):
+        names, cursor = [], ""
+        while cursor is not None:
+            page = await get_product_page(**parameters, cursor=cursor)
+            names += [product["name"] for product in page["items"]]
+            cursor = page["next_cursor"]
+        return names
 
     return list_names
 

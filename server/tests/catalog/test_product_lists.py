@@ -1,4 +1,9 @@
+from uuid import uuid4
+
 import pytest
+
+from dzifa.catalog import schemas
+from dzifa.pagination import encode_cursor
 
 
 @pytest.mark.parametrize(
@@ -12,19 +17,32 @@ async def test_products_are_sorted(create_product, list_product_names, sort, exp
     assert await list_product_names(sort=sort) == expected_names
 
 
+@pytest.mark.parametrize("search", [{}, {"q": "stool"}, {"q": "purple stool"}])
 @pytest.mark.parametrize(
-    "parameters", [{"sort": "price_asc"}, {"sort": "price_desc"}, {"sort": "newest"}, {"q": "teak"}]
+    "sort", [{}, {"sort": "price_asc"}, {"sort": "price_desc"}, {"sort": "newest"}]
 )
-async def test_pages_return_each_tied_product_once(client, create_product, parameters):
-    expected_ids = [str((await create_product(price_pesewas=100)).id) for _ in range(7)]
+async def test_pages_return_each_tied_product_once(
+    create_product, execute_sql, list_product_names, search, sort
+):
+    expected_names = [f"Stool {number}" for number in range(7)]
+    for name in expected_names:
+        await create_product(name=name, price_pesewas=100)
+    await execute_sql("UPDATE products SET created_at = now()")
 
-    listed_ids, cursor = [], ""
-    while cursor is not None:
-        response = await client.get("/products", params=parameters | {"limit": 3, "cursor": cursor})
-        listed_ids += [product["id"] for product in response.json()["items"]]
-        cursor = response.json()["next_cursor"]
+    assert sorted(await list_product_names(**search, **sort, limit=3)) == expected_names
 
-    assert sorted(listed_ids) == sorted(expected_ids)
+
+async def test_listed_product_equals_serialized_entity(create_product, get_product_page):
+    product = await create_product(
+        name='Ɔdɔ "Love" Stool',
+        width_cm=90.25,
+        tags=["a,b"],
+        image_urls=[f"/media/{'0' * 32}.webp"],
+    )
+
+    page = await get_product_page()
+
+    assert page["items"] == [schemas.Product.model_validate(product).model_dump(mode="json")]
 
 
 async def test_category_filter_uses_slug(create_category, create_product, list_product_names):
@@ -87,3 +105,19 @@ async def test_invalid_parameter_error_names_field(client, field, value):
     response = await client.get("/products", params={field: value})
 
     assert (response.status_code, response.json()["fields"][0]["field"]) == (422, field)
+
+
+@pytest.mark.parametrize(
+    ("parameters", "position"),
+    [
+        ({"q": "teak"}, 2**31),
+        ({"sort": "price_asc"}, [2**63, uuid4()]),
+        ({"sort": "newest"}, ["0001-01-01T00:00:00+23:59", uuid4()]),
+    ],
+)
+async def test_out_of_range_cursor_is_refused(client, parameters, position):
+    response = await client.get(
+        "/products", params=parameters | {"cursor": encode_cursor(position)}
+    )
+
+    assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "cursor")

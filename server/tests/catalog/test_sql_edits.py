@@ -11,6 +11,25 @@ async def test_inserted_product_is_searchable(execute_sql, category, list_produc
     assert await list_product_names(q="bolga") == ["Bolga Basket"]
 
 
+async def test_renamed_product_is_searchable(execute_sql, create_product, list_product_names):
+    await create_product(name="Teak Stool")
+    await list_product_names(q="oak")
+
+    await execute_sql("UPDATE products SET name = 'Oak Stool'")
+
+    assert await list_product_names(q="oak") == ["Oak Stool"]
+
+
+async def test_overlong_word_does_not_break_search(
+    execute_sql, create_product, refresh_vocabulary, list_product_names
+):
+    await create_product(name="Teak Stool")
+    await execute_sql("UPDATE products SET tags = ARRAY[repeat('s', 3000), repeat('s', 300)]")
+    await refresh_vocabulary()
+
+    assert await list_product_names(q="stoll") == ["Teak Stool"]
+
+
 async def test_renamed_category_is_searchable(execute_sql, create_product, list_product_names):
     await create_product(name="Teak Stool")
 

@@ -5,36 +5,43 @@ from alembic import op
 revision = "0002"
 down_revision = "0001"
 
-# Each word is stored as typed, for prefix matches ("ribb" for Ribbed), and stemmed, for plurals.
+# Each word is indexed twice at one position: as written, for prefixes ("ribb" for Ribbed), and as
+# its stem, for plurals. A stem starts with "=", so that no prefix matches it.
 SEARCH_FUNCTIONS = """
 CREATE EXTENSION IF NOT EXISTS unaccent;
 
+-- translate() deletes apostrophes and maps the Ghanaian letters that unaccent() does not.
 CREATE FUNCTION normalize_search_text(source text) RETURNS text LANGUAGE sql STABLE
-RETURN trim(regexp_replace(replace(lower(unaccent(source)), '''', ''), '[^a-z0-9]+', ' ', 'g'));
+RETURN lower(translate(unaccent(source), 'ɔƆɣƔǝƎəƏʒƷε''', 'ooggeeeezze') COLLATE "C");
 
-CREATE FUNCTION build_search_vector(source text, weight "char") RETURNS tsvector
+CREATE FUNCTION split_search_words(source text) RETURNS TABLE (word text, ordinal bigint)
 LANGUAGE sql STABLE
-RETURN setweight(
-    to_tsvector('simple', normalize_search_text(source))
-        || to_tsvector('english', normalize_search_text(source)),
-    weight
-);
+BEGIN ATOMIC
+    SELECT captures[1], ordinal
+    FROM regexp_matches(normalize_search_text(source), '[a-z]+|[0-9]+', 'g')
+        WITH ORDINALITY AS matches (captures, ordinal);
+END;
 
-CREATE FUNCTION build_search_query(source text) RETURNS tsquery LANGUAGE sql STABLE
+CREATE FUNCTION build_search_stem(word text) RETURNS text LANGUAGE sql IMMUTABLE
+RETURN '=' || coalesce((ts_lexize('english_stem', word))[1], word);
+
+CREATE FUNCTION build_search_vector(source text, weight text) RETURNS tsvector LANGUAGE sql STABLE
 RETURN (
-    SELECT string_agg(
-        '(' || concat_ws(' | ', word || ':*', (ts_lexize('english_stem', word))[1]) || ')', ' & '
-    )::tsquery
-    FROM string_to_table(normalize_search_text(source), ' ') AS word
+    SELECT coalesce(string_agg(concat(lexeme, ':', ordinal, weight), ' '), '')::tsvector
+    FROM split_search_words(source), unnest(ARRAY[word, build_search_stem(word)]) AS lexeme
+    -- No query is longer, and levenshtein() refuses more than 255 characters.
+    WHERE length(word) <= 200
 );
 """
 
 PRODUCT_TRIGGERS = """
 CREATE FUNCTION set_product_search_vector() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    -- As a subquery below, this would make PostgreSQL plan build_search_vector() for every row.
+    category_name text = (SELECT name FROM categories WHERE id = NEW.category_id);
 BEGIN
     NEW.search_vector = build_search_vector(NEW.name, 'A')
-        || build_search_vector(
-            coalesce((SELECT name FROM categories WHERE id = NEW.category_id), ''), 'B')
+        || build_search_vector(category_name, 'B')
         || build_search_vector(array_to_string(NEW.tags, ' '), 'C');
     RETURN NEW;
 END $$;

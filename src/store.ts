@@ -1,19 +1,19 @@
-import {combineReducers, configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import {type Persistor, persistStore} from 'redux-persist';
 
 import type {DeviceServices} from '@/device/DeviceServices';
 import {cartReducer} from '@/features/cart/cartSlice';
 import {codeRequestReducer} from '@/features/codeRequest/codeRequestSlice';
 import {connectivityReducer} from '@/features/connectivity/connectivitySlice';
+import {createReconnectMiddleware} from '@/features/connectivity/createReconnectMiddleware';
 import {designRequestDraftReducer} from '@/features/designRequestDraft/designRequestDraftSlice';
 import {idempotencyReducer} from '@/features/idempotency/idempotencySlice';
 import {installationReducer} from '@/features/installation/installationSlice';
+import {ordersReducer, selectStoredOrders} from '@/features/orders/ordersSlice';
 import {recentSearchesReducer} from '@/features/recentSearches/recentSearchesSlice';
-import {
-  catalogCacheReducer,
-  customerCacheReducer,
-  restoreCachedResponses,
-} from '@/features/responseCache/responseCaches';
+import {createResponseCacheMiddleware} from '@/features/responseCache/createResponseCacheMiddleware';
+import {catalogCacheReducer, customerCacheReducer} from '@/features/responseCache/responseCaches';
+import {createSessionMiddleware} from '@/features/session/createSessionMiddleware';
 import {createSessionReducer, endSession, selectIsSignedIn} from '@/features/session/sessionSlice';
 import {spacesReducer} from '@/features/spaces/spacesSlice';
 import {toastReducer} from '@/features/toast/toastSlice';
@@ -30,6 +30,7 @@ function createRootReducer({secureStorage}: DeviceServices) {
     designRequestDraft: designRequestDraftReducer,
     idempotency: idempotencyReducer,
     installation: installationReducer,
+    orders: ordersReducer,
     recentSearches: recentSearchesReducer,
     session: createSessionReducer(secureStorage),
     spaces: spacesReducer,
@@ -39,22 +40,11 @@ function createRootReducer({secureStorage}: DeviceServices) {
 
 export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
-/** Erases the customer's responses and aborts their requests, and keeps the catalogue. */
-function createSessionEndListener() {
-  const listener = createListenerMiddleware<RootState>();
-  listener.startListening({
-    actionCreator: endSession,
-    effect: (_action, {dispatch, getState}) => {
-      dispatch(baseApi.util.resetApiState());
-      dispatch(restoreCachedResponses(getState()));
-    },
-  });
-  return listener;
-}
-
 /** Reports whether storage holds a customer's data although the token is missing or unreadable. */
 function hasOrphanedCustomerData(state: RootState): boolean {
-  return !selectIsSignedIn(state) && state.customerCache.entries.length > 0;
+  const hasCustomerData =
+    state.customerCache.entries.length > 0 || selectStoredOrders(state).length > 0;
+  return hasCustomerData && !selectIsSignedIn(state);
 }
 
 export function createStore(deviceServices: DeviceServices) {
@@ -68,13 +58,18 @@ export function createStore(deviceServices: DeviceServices) {
         immutableCheck: false,
         serializableCheck: false,
       })
-        .prepend(createSessionEndListener().middleware)
+        .prepend(
+          createSessionMiddleware(),
+          createReconnectMiddleware(),
+          createResponseCacheMiddleware(),
+        )
         .concat(baseApi.middleware),
   });
 
   const persistor: Persistor = persistStore(store, null, () => {
-    const state = store.getState();
-    store.dispatch(hasOrphanedCustomerData(state) ? endSession() : restoreCachedResponses(state));
+    if (hasOrphanedCustomerData(store.getState())) {
+      store.dispatch(endSession());
+    }
   });
   return {store, persistor};
 }

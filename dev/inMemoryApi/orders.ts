@@ -1,7 +1,16 @@
 import {nanoid} from '@reduxjs/toolkit';
+import dayjs from 'dayjs';
 import {http, HttpResponse} from 'msw';
 
-import type {Order, OrderInput, OrderLine, OrderPage, Product} from '@/services/generatedApi';
+import type {
+  Order,
+  OrderChanges,
+  OrderInput,
+  OrderLine,
+  OrderPage,
+  OrderStatus,
+  Product,
+} from '@/services/generatedApi';
 
 import {accountData} from './account';
 import {buildProduct, catalogData, SEED_TIMESTAMP, SHOWROOM} from './catalog';
@@ -42,13 +51,36 @@ export function buildOrder(fields: Partial<Order> = {}): Order {
 
 export const orderData = createSeededData((): {orders: Order[]} => ({orders: []}));
 
+function findOrder(orderId: unknown): Order | undefined {
+  return orderData.orders.find(({id}) => id === orderId);
+}
+
+/** Replaces the seeded order with a copy that has `changes` and a later `updated_at`. */
+function updateOrder(order: Order, changes: Partial<Order>): Order {
+  const updatedAt = dayjs(order.updated_at).add(1, 'minute').toISOString();
+  const updatedOrder = {...order, ...changes, updated_at: updatedAt};
+  orderData.orders = orderData.orders.map(other => (other.id === order.id ? updatedOrder : other));
+  return updatedOrder;
+}
+
+export function changeOrderStatus(order: Order, status: OrderStatus): Order {
+  const events = [...order.events, {status, at: order.updated_at, message: null}];
+  return updateOrder(order, {status, events});
+}
+
 export const orderHandlers = [
   http.get(getRouteUrl('/orders'), ({request}) =>
     HttpResponse.json<OrderPage>(slicePage(orderData.orders, request)),
   ),
-  http.get(getRouteUrl('/orders/:id'), ({params}) =>
-    buildRecordResponse(orderData.orders.find(({id}) => id === params.id)),
-  ),
+  http.get(getRouteUrl('/orders/:id'), ({params}) => buildRecordResponse(findOrder(params.id))),
+  http.patch<{id: string}, OrderChanges>(getRouteUrl('/orders/:id'), async ({params, request}) => {
+    const order = findOrder(params.id);
+    return buildRecordResponse(order && updateOrder(order, await request.json()));
+  }),
+  http.post(getRouteUrl('/orders/:id/cancel'), ({params}) => {
+    const order = findOrder(params.id);
+    return buildRecordResponse(order && changeOrderStatus(order, 'cancelled'));
+  }),
   http.post<never, OrderInput>(getRouteUrl('/orders'), async ({request}) => {
     const input = await request.json();
     const order = buildOrder({

@@ -1,12 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import {useEffect} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {selectIsOffline, setOffline} from '@/features/connectivity/connectivitySlice';
-import {baseApi} from '@/services/baseApi';
 import {generatedApi} from '@/services/generatedApi';
 import {API_URL} from '@/utils/apiUrl';
 
-import {useAppDispatch, useAppSelector} from './storeHooks';
+import {useAppSelector, useAppStore} from './storeHooks';
+import {useAnnouncement} from './useAnnouncement';
 
 const HEALTH_POLL_INTERVAL_MS = 5000;
 
@@ -16,10 +17,13 @@ NetInfo.configure({
   reachabilityShouldRun: () => false,
 });
 
-/** Follows NetInfo, polls /health while offline, and refetches open queries on reconnection. */
+/** Follows NetInfo, and polls /health while offline. */
 export function useConnectivityMonitor(): void {
-  const dispatch = useAppDispatch();
+  const {t} = useTranslation();
+  const store = useAppStore();
   const isOffline = useAppSelector(selectIsOffline);
+  // Announced here because every mounted screen has its own OfflineBanner.
+  useAnnouncement(isOffline ? t('common.offlineBanner') : undefined);
 
   generatedApi.useGetHealthQuery(undefined, {
     skip: !isOffline,
@@ -30,16 +34,13 @@ export function useConnectivityMonitor(): void {
   useEffect(
     () =>
       NetInfo.addEventListener(({isConnected}) => {
-        // An exhausted data bundle reads as connected, so only a response ends the offline state.
         if (isConnected === false) {
-          dispatch(setOffline(true));
+          store.dispatch(setOffline(true));
+        } else if (selectIsOffline(store.getState())) {
+          // An exhausted data bundle reads as connected, so only a response ends the offline state.
+          store.dispatch(generatedApi.util.prefetch('getHealth', undefined, {force: true}));
         }
       }),
-    [dispatch],
+    [store],
   );
-
-  useEffect(() => {
-    const {onOffline, onOnline} = baseApi.internalActions;
-    dispatch(isOffline ? onOffline() : onOnline());
-  }, [dispatch, isOffline]);
 }

@@ -1,15 +1,19 @@
-import type {ApiError} from './axiosBaseQuery';
 import type {
   InsufficientStockBody,
   InvalidInputBody,
+  InvalidTransitionBody,
   PriceChangedBody,
   RateLimitedBody,
   TooManySubmittedOrdersBody,
 } from './generatedApi';
 
+/** The server's error body and HTTP status. `status` is null if the server did not answer. */
+export type ApiError = {status: number | null; code: string};
+
 type DetailedErrorBody =
   | InsufficientStockBody
   | InvalidInputBody
+  | InvalidTransitionBody
   | PriceChangedBody
   | RateLimitedBody
   | TooManySubmittedOrdersBody;

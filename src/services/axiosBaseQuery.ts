@@ -2,8 +2,10 @@ import type {BaseQueryFn} from '@reduxjs/toolkit/query';
 import axios, {isAxiosError} from 'axios';
 
 import {setOffline} from '@/features/connectivity/connectivitySlice';
-import {endSession, selectToken, type SessionRootState} from '@/features/session/sessionSlice';
+import {selectToken, type SessionRootState} from '@/features/session/sessionSlice';
 import {API_URL} from '@/utils/apiUrl';
+
+import {type ApiError, isRefusal} from './apiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -14,9 +16,6 @@ type ApiRequest = {
   body?: unknown;
   headers?: Record<string, string | null | undefined>;
 };
-
-/** The server's error body and HTTP status. `status` is null if the server did not answer. */
-export type ApiError = {status: number | null; code: string};
 
 const client = axios.create({
   baseURL: API_URL,
@@ -38,8 +37,7 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
   {body, headers, ...request},
   {dispatch, getState, signal},
 ) => {
-  const getToken = () => selectToken(getState() as SessionRootState);
-  const token = getToken();
+  const token = selectToken(getState() as SessionRootState);
   try {
     const response = await client.request({
       ...request,
@@ -51,12 +49,11 @@ export const axiosBaseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async 
     return {data: response.data};
   } catch (caughtError) {
     const error = convertToApiError(caughtError);
-    if (!signal.aborted) {
-      dispatch(setOffline(error.status === null));
-    }
-    // A late 401 for an earlier token must not end the session that replaced it.
-    if (error.status === 401 && token !== null && token === getToken()) {
-      dispatch(endSession());
+    // A 5xx changes nothing, so that /health is polled until the server has recovered.
+    if (isRefusal(error)) {
+      dispatch(setOffline(false));
+    } else if (error.status === null && !signal.aborted) {
+      dispatch(setOffline(true));
     }
     return {error};
   }

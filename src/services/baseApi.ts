@@ -6,9 +6,10 @@ import {axiosBaseQuery} from './axiosBaseQuery';
 export const baseApi = createApi({
   baseQuery: axiosBaseQuery,
   // A cached response shows at once, offline too, and is refreshed behind it.
-  keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,
+  // By default an invalidation waits for every pending request, which can take 15 s.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });

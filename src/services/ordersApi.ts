@@ -6,7 +6,10 @@ export const ordersApi = generatedApi
     addTagTypes: ['Order'],
     endpoints: {
       getOrder: {providesTags: ['Order']},
+      // A refusal invalidates too, which shows the status that caused it.
+      cancelOrder: {invalidatesTags: ['Order']},
       submitOrder: {invalidatesTags: ['Order']},
+      updateOrder: {invalidatesTags: ['Order']},
     },
   })
   .injectEndpoints({
@@ -19,4 +22,10 @@ export const ordersApi = generatedApi
     }),
   });
 
-export const {useGetOrderQuery, useListOrderPagesInfiniteQuery, useSubmitOrderMutation} = ordersApi;
+export const {
+  useCancelOrderMutation,
+  useGetOrderQuery,
+  useListOrderPagesInfiniteQuery,
+  useSubmitOrderMutation,
+  useUpdateOrderMutation,
+} = ordersApi;

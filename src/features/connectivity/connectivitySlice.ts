@@ -14,3 +14,5 @@ const connectivitySlice = createSlice({
 export const connectivityReducer = connectivitySlice.reducer;
 export const {setOffline} = connectivitySlice.actions;
 export const {selectIsOffline} = connectivitySlice.selectors;
+
+export type ConnectivityRootState = {connectivity: ReturnType<typeof connectivityReducer>};

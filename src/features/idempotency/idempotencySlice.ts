@@ -1,6 +1,7 @@
 import {createSlice, type Dispatch, nanoid, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 
+import type {ThunkExtra} from '@/features/persistence/flushStorage';
 import {persistSlice} from '@/features/persistence/persistSlice';
 import {endSession} from '@/features/session/sessionSlice';
 import {isRefusal} from '@/services/apiError';
@@ -35,7 +36,7 @@ export function sendWithIdempotencyKey<Result>(
   return async (
     dispatch: Dispatch,
     getState: () => {idempotency: IdempotencyState},
-    {flushStorage}: {flushStorage: () => Promise<void>},
+    {flushStorage}: ThunkExtra,
   ): Promise<Result> => {
     const key = getState().idempotency[operation] ?? nanoid();
     dispatch(setKey({operation, key}));

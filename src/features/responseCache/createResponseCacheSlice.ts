@@ -1,83 +1,65 @@
-import {type Action, createSlice, type UnknownAction} from '@reduxjs/toolkit';
+import {type Action, createAction, type Reducer} from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 
-import {hasErrorCode} from '@/services/apiError';
+import {type CacheEntry, createEntry, evictEntries, type QueryResponse} from './cacheEntries';
 
-export const responseCacheSchema = z.object({
-  // Most recently fetched first.
-  entries: z.array(
-    z.object({
-      cacheKey: z.string(),
-      endpointName: z.string(),
-      arg: z.optional(z.unknown()),
-      value: z.unknown(),
-      jsonLength: z.int(),
-    }),
-  ),
+export type {CacheEntry};
+
+/** `entries` has the most recently fetched response first. */
+export type ResponseCacheState = {entries: CacheEntry[]};
+
+/** Maps the name of each cached endpoint to the schema of its response. */
+type ResponseSchemas = Record<string, z.ZodMiniType>;
+
+export const storeResponse = createAction<QueryResponse>('responseCache/storeResponse');
+export const removeResponse = createAction<{cacheKey: string}>('responseCache/removeResponse');
+
+const initialState: ResponseCacheState = {entries: []};
+
+const entrySchema = z.object({
+  cacheKey: z.string(),
+  endpointName: z.string(),
+  arg: z.optional(z.unknown()),
+  value: z.unknown(),
+  jsonLength: z.int(),
 });
 
-export type ResponseCacheState = z.infer<typeof responseCacheSchema>;
-export type CacheEntry = ResponseCacheState['entries'][number];
-
-type QueryAction = UnknownAction & {
-  payload: unknown;
-  meta: {arg: {endpointName: string; originalArgs: unknown; queryCacheKey: string}};
-};
-
-type Endpoint = Record<'matchFulfilled' | 'matchRejected', (action: unknown) => boolean>;
-
-// Android cannot read a stored entry over about 2 MB, and a character takes at most 3 bytes.
-export const MAX_JSON_LENGTH = 600_000;
-
-function takeEntriesWithinLimit(entries: CacheEntry[]): CacheEntry[] {
-  let totalLength = 0;
-  return entries.filter(entry => {
-    if (totalLength + entry.jsonLength > MAX_JSON_LENGTH) {
-      return false;
-    }
-    totalLength += entry.jsonLength;
-    return true;
+function createStateSchema(responseSchemas: ResponseSchemas) {
+  const hasValidValue = ({endpointName, value}: CacheEntry) =>
+    responseSchemas[endpointName]?.safeParse(value).success;
+  return z.object({
+    entries: z.pipe(
+      z.array(entrySchema),
+      z.transform(entries => entries.filter(hasValidValue)),
+    ),
   });
 }
 
-function createEntry({meta, payload}: QueryAction): CacheEntry {
-  const {queryCacheKey, endpointName, originalArgs} = meta.arg;
-  const entry = {cacheKey: queryCacheKey, endpointName, arg: originalArgs, value: payload};
-  return {...entry, jsonLength: JSON.stringify(entry).length};
+function addResponse(entries: CacheEntry[], response: QueryResponse): CacheEntry[] {
+  const storedEntry = entries.find(({cacheKey}) => cacheKey === response.cacheKey);
+  // RTK Query keeps the reference of an unchanged response, which needs no second measurement.
+  const entry =
+    storedEntry && storedEntry.value === response.value ? storedEntry : createEntry(response);
+  return evictEntries([entry, ...entries.filter(otherEntry => otherEntry !== storedEntry)]);
 }
 
-function omitEntry(entries: CacheEntry[], {meta}: QueryAction): CacheEntry[] {
-  return entries.filter(entry => entry.cacheKey !== meta.arg.queryCacheKey);
-}
-
-/** Creates a slice that keeps the latest responses of `endpoints`, for use after a restart. */
+/** Creates a slice that keeps the latest responses of the endpoints in `responseSchemas`. */
 export function createResponseCacheSlice(options: {
   name: string;
-  endpoints: Endpoint[];
+  responseSchemas: ResponseSchemas;
   shouldClear?: (action: Action) => boolean;
 }) {
-  const {name, endpoints, shouldClear = () => false} = options;
-  const initialState: ResponseCacheState = {entries: []};
+  const {name, responseSchemas, shouldClear} = options;
 
-  const isResponse = (action: UnknownAction): action is QueryAction =>
-    endpoints.some(endpoint => endpoint.matchFulfilled(action));
-  const isNotFound = (action: UnknownAction): action is QueryAction =>
-    hasErrorCode(action.payload, 'not_found') &&
-    endpoints.some(endpoint => endpoint.matchRejected(action));
-
-  return createSlice({
-    name,
-    initialState,
-    reducers: {},
-    extraReducers: builder =>
-      builder
-        .addMatcher(isResponse, (state, action) => {
-          const otherEntries = omitEntry(state.entries, action);
-          state.entries = takeEntriesWithinLimit([createEntry(action), ...otherEntries]);
-        })
-        .addMatcher(isNotFound, (state, action) => {
-          state.entries = omitEntry(state.entries, action);
-        })
-        .addMatcher(shouldClear, () => initialState),
-  });
+  // Not createSlice: Immer would draft every entry, and deep-freeze the whole cache after launch.
+  const reducer: Reducer<ResponseCacheState> = (state = initialState, action) => {
+    if (storeResponse.match(action) && action.payload.endpointName in responseSchemas) {
+      return {entries: addResponse(state.entries, action.payload)};
+    }
+    if (removeResponse.match(action)) {
+      return {entries: state.entries.filter(({cacheKey}) => cacheKey !== action.payload.cacheKey)};
+    }
+    return shouldClear?.(action) ? initialState : state;
+  };
+  return {name, reducer, schema: createStateSchema(responseSchemas)};
 }

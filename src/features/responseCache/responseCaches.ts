@@ -1,57 +1,72 @@
-import type {UnknownAction} from '@reduxjs/toolkit';
+import * as z from 'zod/mini';
 
 import {persistSlice} from '@/features/persistence/persistSlice';
-import {endSession} from '@/features/session/sessionSlice';
-import {baseApi} from '@/services/baseApi';
-import {catalogApi} from '@/services/catalogApi';
-import {generatedApi} from '@/services/generatedApi';
-import {notificationsApi} from '@/services/notificationsApi';
-import {ordersApi} from '@/services/ordersApi';
-
 import {
-  createResponseCacheSlice,
-  responseCacheSchema,
-  type ResponseCacheState,
-} from './createResponseCacheSlice';
+  albumSchema,
+  bundleListingSchema,
+  bundleSchema,
+  categorySchema,
+  createInfiniteDataSchema,
+  createPageSchema,
+  designRequestSchema,
+  notificationSchema,
+  productDetailSchema,
+  productPageSchema,
+  productSchema,
+  profileSchema,
+  showroomSchema,
+} from '@/features/persistence/responseSchemas';
+import {endSession} from '@/features/session/sessionSlice';
 
-const PERSIST_OPTIONS = {schema: responseCacheSchema, version: 1};
+import type {CacheEntry} from './cacheEntries';
+import {createResponseCacheSlice, type ResponseCacheState} from './createResponseCacheSlice';
+
+// Each write serialises the whole cache on the JavaScript thread.
+const CATALOG_WRITE_THROTTLE_MS = 5000;
 
 const catalogCacheSlice = createResponseCacheSlice({
   name: 'catalogCache',
-  endpoints: [
-    catalogApi.endpoints.getBundle,
-    catalogApi.endpoints.getProduct,
-    catalogApi.endpoints.listAlbums,
-    catalogApi.endpoints.listBundles,
-    catalogApi.endpoints.listCategories,
-    catalogApi.endpoints.listProductPages,
-    catalogApi.endpoints.listProducts,
-    catalogApi.endpoints.listProductsByIds,
-    catalogApi.endpoints.listShowrooms,
-  ],
+  responseSchemas: {
+    getBundle: bundleSchema,
+    getProduct: productDetailSchema,
+    listAlbums: z.array(albumSchema),
+    listBundles: z.array(bundleListingSchema),
+    listCategories: z.array(categorySchema),
+    listProductPages: createInfiniteDataSchema(productPageSchema),
+    listProducts: productPageSchema,
+    listProductsByIds: z.array(productSchema),
+    listShowrooms: z.array(showroomSchema),
+  },
 });
 
 const customerCacheSlice = createResponseCacheSlice({
   name: 'customerCache',
-  endpoints: [
-    generatedApi.endpoints.getProfile,
-    generatedApi.endpoints.listDesignRequests,
-    generatedApi.endpoints.listFavourites,
-    notificationsApi.endpoints.listNotificationPages,
-    ordersApi.endpoints.getOrder,
-    ordersApi.endpoints.listOrderPages,
-  ],
+  responseSchemas: {
+    getProfile: profileSchema,
+    listDesignRequests: z.array(designRequestSchema),
+    listFavourites: z.array(productSchema),
+    listNotificationPages: createInfiniteDataSchema(createPageSchema(notificationSchema)),
+  },
   shouldClear: endSession.match,
 });
 
-export const catalogCacheReducer = persistSlice(catalogCacheSlice, PERSIST_OPTIONS);
-export const customerCacheReducer = persistSlice(customerCacheSlice, PERSIST_OPTIONS);
+export const catalogCacheReducer = persistSlice(catalogCacheSlice, {
+  schema: catalogCacheSlice.schema,
+  version: 1,
+  throttleMs: CATALOG_WRITE_THROTTLE_MS,
+});
+
+export const customerCacheReducer = persistSlice(customerCacheSlice, {
+  schema: customerCacheSlice.schema,
+  version: 1,
+});
 
 export type ResponseCacheRootState = Record<'catalogCache' | 'customerCache', ResponseCacheState>;
 
-/** Returns the action that loads every stored response into RTK Query. */
-export function restoreCachedResponses(state: ResponseCacheRootState): UnknownAction {
-  const entries = [...state.catalogCache.entries, ...state.customerCache.entries];
-  // The cast is needed because baseApi's type lists none of the injected endpoints.
-  return baseApi.util.upsertQueryEntries(entries as never[]);
+export function selectCacheEntry(
+  {catalogCache, customerCache}: ResponseCacheRootState,
+  cacheKey: string,
+): CacheEntry | undefined {
+  const hasCacheKey = (entry: CacheEntry) => entry.cacheKey === cacheKey;
+  return catalogCache.entries.find(hasCacheKey) ?? customerCache.entries.find(hasCacheKey);
 }

@@ -6,9 +6,10 @@ import {QueryView} from '@/components/QueryView';
 import {Screen} from '@/components/Screen';
 import {SignInGate} from '@/components/SignInGate';
 import {CardListSkeleton} from '@/components/Skeleton';
+import {selectOrderList} from '@/features/orders/ordersSlice';
+import {useAppSelector} from '@/hooks/storeHooks';
 import {useOpenShop} from '@/hooks/useOpenShop';
 import {useListOrderPagesInfiniteQuery} from '@/services/ordersApi';
-import {flattenPages} from '@/services/pagination';
 
 import {OrderCard} from './components/OrderCard';
 
@@ -16,11 +17,11 @@ function OrderList() {
   const {t} = useTranslation();
   const openShop = useOpenShop();
   const query = useListOrderPagesInfiniteQuery();
+  const currentData = useAppSelector(state => selectOrderList(state, query.currentData));
   return (
-    <QueryView query={query} skeleton={<CardListSkeleton cardClassName="h-28" />}>
-      {data => {
-        const orders = flattenPages(data);
-        return orders.length === 0 ? (
+    <QueryView query={{...query, currentData}} skeleton={<CardListSkeleton cardClassName="h-28" />}>
+      {orders =>
+        orders.length === 0 ? (
           <EmptyState
             icon="receipt-text-outline"
             title={t('orders.emptyTitle')}
@@ -33,8 +34,8 @@ function OrderList() {
             query={query}
             renderCard={order => <OrderCard order={order} />}
           />
-        );
-      }}
+        )
+      }
     </QueryView>
   );
 }

@@ -1,25 +1,19 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {DetailRow} from '@/components/DetailRow';
 import {DividedCard} from '@/components/DividedCard';
-import {ShowroomSummary} from '@/components/ShowroomSummary';
+import {isOrderOpen} from '@/features/orders/orderStatus';
 import type {Order} from '@/services/generatedApi';
+
+import {CollectorRow} from './CollectorRow';
+import {ShowroomContact} from './ShowroomContact';
 
 export function OrderCollection({order}: {order: Order}) {
   const {t} = useTranslation();
   return (
     <DividedCard>
-      <View className="p-4">
-        <ShowroomSummary showroom={order.showroom} />
-      </View>
-      {order.collector_name ? (
-        <DetailRow
-          icon="account-outline"
-          label={t('orders.collector')}
-          value={order.collector_name}
-        />
-      ) : null}
+      <ShowroomContact showroom={order.showroom} />
+      {isOrderOpen(order) || order.collector_name ? <CollectorRow order={order} /> : null}
       {order.note ? (
         <DetailRow icon="note-text-outline" label={t('orders.note')} value={order.note} />
       ) : null}

@@ -3,11 +3,6 @@
 from datetime import date
 
 
-def format_money(pesewas: int) -> str:
-    """Return, for example, "GHS 1,250.00"."""
-    return f"GHS {pesewas // 100:,}.{pesewas % 100:02d}"
-
-
 def format_day(day: date) -> str:
     """Return, for example, "Thu 8 Jan"."""
     return f"{day:%a} {day.day} {day:%b}"

@@ -4,7 +4,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.config import Settings
 from dzifa.design_requests.models import DesignRequest
-from dzifa.formatting import format_money
+from dzifa.money import format_cedis
 from dzifa.notifications import service as notifications
 from dzifa.notifications.models import NotificationKind, SubjectType
 from dzifa.notifications.schemas import DesignRequestUpdatedMessage
@@ -34,7 +34,7 @@ def enqueue_new_request_mail(
         f"Room: {request.room_type}",
         f"Size: {request.room_size}",
         f"Style: {request.style}",
-        f"Budget: {format_money(request.budget_pesewas)}",
+        f"Budget: {format_cedis(request.budget_pesewas)}",
         f"Notes: {request.notes or 'None'}",
     ]
     subject = f"New design request: {request.room_type}"

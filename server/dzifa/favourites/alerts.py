@@ -12,7 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dzifa.accounts.models import Profile
 from dzifa.catalog.models import Product
 from dzifa.favourites.models import Favourite, ProductChange
-from dzifa.formatting import format_money, truncate_text
+from dzifa.formatting import truncate_text
+from dzifa.money import format_cedis
 from dzifa.notifications.models import NotificationKind, SubjectType
 from dzifa.notifications.service import NotificationContent, notify_customer
 
@@ -72,10 +73,10 @@ def build_content(changes: Sequence[FavouriteChange]) -> NotificationContent:
             subject_type=SubjectType.FAVOURITES,
             subject_id=None,
         )
-    price = format_money(change.price_pesewas)
+    price = format_cedis(change.price_pesewas)
     if change.was_available:
         kind, title = NotificationKind.PRICE_DROP, "A favourite is cheaper"
-        body = f"{name} is now {price}, down from {format_money(change.old_price_pesewas)}."
+        body = f"{name} is now {price}, down from {format_cedis(change.old_price_pesewas)}."
     else:
         kind, title = NotificationKind.BACK_IN_STOCK, "A favourite is back in stock"
         body = f"{name} is available again at {price}."

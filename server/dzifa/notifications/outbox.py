@@ -3,11 +3,13 @@
 import asyncio
 from collections.abc import Sequence
 from datetime import timedelta
+from functools import cache
 
 import structlog
 from sqlalchemy import func, select, update
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql.dml import ReturningUpdate
 
 from dzifa.database import Database
 from dzifa.notifications.models import Channel, OutboxMessage
@@ -32,10 +34,8 @@ RETRY_DELAYS = (
 )
 
 
-async def claim_due_messages(
-    session: AsyncSession, *, channel: Channel, limit: int
-) -> Sequence[OutboxMessage]:
-    """Advance next_attempt_at of up to `limit` due messages, which hides them from other jobs."""
+@cache
+def build_claim_statement(channel: Channel, limit: int) -> ReturningUpdate[OutboxMessage]:
     due_messages = (
         select(OutboxMessage.id)
         .where(OutboxMessage.channel == channel, OutboxMessage.next_attempt_at <= func.now())
@@ -44,7 +44,7 @@ async def claim_due_messages(
         .with_for_update(skip_locked=True)
         .cte()
     )
-    messages = await session.scalars(
+    return (
         update(OutboxMessage)
         .where(OutboxMessage.id == due_messages.c.id)
         .values(
@@ -52,7 +52,15 @@ async def claim_due_messages(
             next_attempt_at=func.now() + CLAIM_DURATION,
         )
         .returning(OutboxMessage)
+        .execution_options(synchronize_session=False)
     )
+
+
+async def claim_due_messages(
+    session: AsyncSession, *, channel: Channel, limit: int
+) -> Sequence[OutboxMessage]:
+    """Advance next_attempt_at of up to `limit` due messages, which hides them from other jobs."""
+    messages = await session.scalars(build_claim_statement(channel, limit))
     return sorted(messages, key=lambda message: message.created_at)
 
 
@@ -112,7 +120,10 @@ async def record_failure(session: AsyncSession, *, message: OutboxMessage, cause
 
 
 class OutboxDispatcher:
-    """Sends one channel's messages, each in its own task, so that a slow send delays no other."""
+    """Sends one channel's messages, each in its own task, so that a slow send delays no other.
+
+    Each write is one statement, so it uses an autocommit session and takes one round trip.
+    """
 
     def __init__(self, database: Database, senders: Senders, channel: Channel) -> None:
         self.database = database
@@ -126,7 +137,6 @@ class OutboxDispatcher:
             while len(self.tasks) >= MAX_CONCURRENT_SENDS:
                 await asyncio.wait(self.tasks, return_when=asyncio.FIRST_COMPLETED)
             limit = MAX_CONCURRENT_SENDS - len(self.tasks)
-            # In an autocommit session an idle poll is one round trip.
             async with self.database.open_read_session() as session:
                 messages = await claim_due_messages(session, channel=self.channel, limit=limit)
             for message in messages:
@@ -139,7 +149,7 @@ class OutboxDispatcher:
     async def deliver_message(self, message: OutboxMessage) -> None:
         failure_cause = await attempt_send(self.senders, message)
         try:
-            async with self.database.open_write_session() as session:
+            async with self.database.open_read_session() as session:
                 if failure_cause is None:
                     await record_success(session, message=message)
                 else:

@@ -1,14 +1,21 @@
-from datetime import datetime
-from typing import Literal
+from datetime import UTC, datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel
+from pydantic import AfterValidator, AwareDatetime, BaseModel, Field
 from typing_extensions import TypeAliasType
 
 from dzifa.accounts.schemas import PushToken
 from dzifa.notifications.models import NotificationKind, SubjectType
 from dzifa.pagination import PageQuery, PageResponse
 from dzifa.schemas import ResponseModel
+
+# PostgreSQL refuses large UTC offsets. The bounds keep the conversion from overflowing.
+UtcQueryTime = Annotated[
+    AwareDatetime,
+    Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9999, 1, 1, tzinfo=UTC)),
+    AfterValidator(lambda value: value.astimezone(UTC)),
+]
 
 
 class Notification(ResponseModel):
@@ -28,7 +35,7 @@ class NotificationPage(PageResponse[Notification]):
 
 
 class NotificationQuery(PageQuery):
-    created_after: AwareDatetime | None = None
+    created_after: UtcQueryTime | None = None
 
 
 class SocketCredentials(BaseModel):

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from datetime import UTC, date, datetime
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,7 +16,27 @@ from dzifa.orders import errors
 from dzifa.orders.messages import enqueue_new_order_mail
 from dzifa.orders.models import Order, OrderCounter, OrderEvent, OrderLine, OrderStatus
 from dzifa.orders.schemas import OrderInput, sum_quantities
-from dzifa.orders.service import select_customer_orders
+from dzifa.orders.service import get_order
+from dzifa.orders.stock import apply_stock_deltas
+
+# Built once, because building a statement takes about as long as executing it.
+ORDER_HISTORY_STATEMENT = select(
+    select(Order.id)
+    .where(Order.profile_id == bindparam("profile_id"))
+    .where(Order.idempotency_key == bindparam("idempotency_key"))
+    .label("replayed_order_id"),
+    select(func.count())
+    .where(Order.profile_id == bindparam("profile_id"), Order.status == OrderStatus.SUBMITTED)
+    .label("submitted_count"),
+)
+INCREMENT_COUNTER_STATEMENT = (
+    insert(OrderCounter)
+    .values(day=bindparam("day"), order_count=1)
+    .on_conflict_do_update(
+        index_elements=[OrderCounter.day], set_={"order_count": OrderCounter.order_count + 1}
+    )
+    .returning(OrderCounter.order_count)
+)
 
 
 async def submit_order(
@@ -29,18 +49,21 @@ async def submit_order(
 ) -> Order:
     """Create an order and subtract its stock, or return the order made with `idempotency_key`."""
     profile = await lock_profile(session, profile_id=profile_id)
-    if idempotency_key and (order := await find_by_key(session, profile_id, idempotency_key)):
-        return order
+    parameters = {"profile_id": profile_id, "idempotency_key": idempotency_key}
+    history = (await session.execute(ORDER_HISTORY_STATEMENT, parameters)).one()
+    if history.replayed_order_id:
+        return await get_order(session, profile_id=profile_id, order_id=history.replayed_order_id)
+    if history.submitted_count >= settings.max_submitted_orders:
+        raise errors.TooManySubmittedOrdersError(settings.max_submitted_orders)
 
-    await check_submitted_count(session, profile_id, settings.max_submitted_orders)
     showroom = await get_active_showroom(session, order_input.showroom_id)
     quantities = sum_quantities(order_input.lines)
     products = await lock_products(session, product_ids=quantities)
     check_stock(quantities, products)
     check_prices(order_input, products)
 
-    for product_id, qty in quantities.items():
-        products[product_id].stock_qty -= qty
+    deltas = {product_id: -qty for product_id, qty in quantities.items()}
+    await apply_stock_deltas(session, deltas=deltas)
     now = datetime.now(UTC)
     order = Order(
         # Accra is on UTC all year, so the UTC date is the shop's date.
@@ -61,19 +84,6 @@ async def submit_order(
     enqueue_new_order_mail(session, settings, profile=profile, order=order)
     await session.flush()
     return order
-
-
-async def find_by_key(session: AsyncSession, profile_id: str, idempotency_key: str) -> Order | None:
-    statement = select_customer_orders(profile_id).where(Order.idempotency_key == idempotency_key)
-    return await session.scalar(statement)
-
-
-async def check_submitted_count(session: AsyncSession, profile_id: str, max_count: int) -> None:
-    statement = select(func.count()).where(
-        Order.profile_id == profile_id, Order.status == OrderStatus.SUBMITTED
-    )
-    if (await session.execute(statement)).scalar_one() >= max_count:
-        raise errors.TooManySubmittedOrdersError(max_count)
 
 
 async def get_active_showroom(session: AsyncSession, showroom_id: UUID) -> Showroom:
@@ -125,13 +135,6 @@ def build_order_lines(
 
 async def allocate_order_number(session: AsyncSession, day: date) -> str:
     """Return the next DZ-YYMMDD-NNNN. Locks the day's counter until commit, so call it last."""
-    statement = (
-        insert(OrderCounter)
-        .values(day=day, order_count=1)
-        .on_conflict_do_update(
-            index_elements=[OrderCounter.day], set_={"order_count": OrderCounter.order_count + 1}
-        )
-        .returning(OrderCounter.order_count)
-    )
-    order_count = (await session.execute(statement)).scalar_one()
+    connection = await session.connection()
+    order_count = (await connection.execute(INCREMENT_COUNTER_STATEMENT, {"day": day})).scalar_one()
     return f"DZ-{day:%y%m%d}-{order_count:04d}"

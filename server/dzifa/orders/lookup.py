@@ -2,7 +2,7 @@
 
 import re
 
-from sqlalchemy import ColumnElement, and_, func, literal_column, select, union_all
+from sqlalchemy import ColumnElement, and_, any_, func, literal_column, or_, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from dzifa.accounts.models import Profile
@@ -38,11 +38,9 @@ def build_lookup_condition(search_text: str) -> ColumnElement[bool]:
     if match := LAST_DIGITS_PATTERN.fullmatch(compact_text):
         # A bound parameter in place of the literal would not match the index expression.
         return func.right(Order.number, literal_column("4")) == match[1].zfill(4)
-    has_collector_name = build_name_condition(Order.collector_name, search_text)
-    has_customer_name = build_name_condition(Profile.display_name, search_text)
-    return Order.id.in_(
-        union_all(
-            select(Order.id).where(has_collector_name).correlate(None),
-            select(Order.id).join(Profile).where(has_customer_name).correlate(None),
-        )
+    profile_ids = select(Profile.id).where(build_name_condition(Profile.display_name, search_text))
+    return or_(
+        build_name_condition(Order.collector_name, search_text),
+        # Inside an OR, PostgreSQL uses an index for ANY(array) but not for IN (subquery).
+        Order.profile_id == any_(func.array(profile_ids.scalar_subquery())),
     )

@@ -4,7 +4,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.accounts.models import Profile
 from dzifa.config import Settings
-from dzifa.formatting import format_day, format_money
+from dzifa.formatting import format_day
+from dzifa.money import format_cedis
 from dzifa.notifications import service as notifications
 from dzifa.notifications.models import NotificationKind, SubjectType
 from dzifa.notifications.schemas import OrderUpdatedMessage
@@ -89,7 +90,7 @@ def enqueue_new_order_mail(
 ) -> None:
     item_lines = [
         f"{line.qty} × {line.name_snapshot} ({line.product.sku}) "
-        f"at {format_money(line.unit_price_pesewas)}"
+        f"at {format_cedis(line.unit_price_pesewas)}"
         for line in order.lines
     ]
     text_lines = [
@@ -99,7 +100,7 @@ def enqueue_new_order_mail(
         "",
         *item_lines,
         "",
-        f"To pay at collection: {format_money(order.subtotal_pesewas)}",
+        f"To pay at collection: {format_cedis(order.subtotal_pesewas)}",
     ]
     subject = f"New order {order.number} for {order.showroom.name}"
     notifications.enqueue_staff_mail(

@@ -14,7 +14,7 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dzifa.accounts.models import Profile
-from dzifa.catalog.models import Product, Showroom
+from dzifa.catalog.models import GIN_OPTIONS, Product, Showroom
 from dzifa.database import Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
 from dzifa.staff.models import StaffMember
 
@@ -87,6 +87,7 @@ class Order(Base):
             "collector_name",
             postgresql_using="gin",
             postgresql_ops={"collector_name": "gin_trgm_ops"},
+            postgresql_with=GIN_OPTIONS,
         ),
     )
 

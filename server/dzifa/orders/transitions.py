@@ -13,6 +13,7 @@ from dzifa.orders.messages import notify_status_change
 from dzifa.orders.models import OPEN_STATUSES, Order, OrderEvent, OrderStatus
 from dzifa.orders.service import lock_customer_order, lock_order, select_orders_for_update
 from dzifa.orders.staff_schemas import OrderStatusChange
+from dzifa.orders.stock import apply_stock_deltas
 from dzifa.staff.models import StaffMember
 from dzifa.transition_errors import InvalidTransitionError
 
@@ -90,6 +91,6 @@ async def apply_event(session: AsyncSession, *, order: Order, event: OrderEvent)
 
 
 async def restore_stock(session: AsyncSession, *, order: Order) -> None:
-    products = await lock_products(session, product_ids=[line.product_id for line in order.lines])
-    for line in order.lines:
-        products[line.product_id].stock_qty += line.qty
+    quantities = {line.product_id: line.qty for line in order.lines}
+    await lock_products(session, product_ids=quantities)
+    await apply_stock_deltas(session, deltas=quantities)

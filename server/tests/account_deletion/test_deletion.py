@@ -38,15 +38,17 @@ async def populate_account(
     patch_design_request,
     request_sign_in_code,
 ):
-    """Use every feature that stores personal data. Each free text contains "Ama"."""
+    """Use every feature that stores personal data. Each free text contains "Ama Owusu"."""
     product = await create_product()
-    await customer_client.patch("/profile", json={"display_name": "Ama"})
+    await customer_client.patch("/profile", json={"display_name": "Ama Owusu"})
     await customer_client.put(f"/favourites/{product.id}")
-    await submit_order(product, note="For Ama")
-    order = await submit_order(product, collector_name="Ama", note=f"Call {CUSTOMER_PHONE}")
-    await post_order_status(order, "confirmed", message=f"Called Ama on {CUSTOMER_PHONE}")
+    await submit_order(product, note="For Ama Owusu")
+    order = await submit_order(product, collector_name="Ama Owusu", note=f"Call {CUSTOMER_PHONE}")
+    await post_order_status(order, "confirmed", message=f"Called Ama Owusu on {CUSTOMER_PHONE}")
     await post_order_status(order, "ready_for_collection")
-    await patch_design_request(reply="Dear Ama", items=[{"product_id": str(product.id), "qty": 1}])
+    await patch_design_request(
+        reply="Dear Ama Owusu", items=[{"product_id": str(product.id), "qty": 1}]
+    )
     incorrect_code = f"{(int(await request_sign_in_code()) + 1) % 1_000_000:06d}"
     await client.post("/auth/verify", json={"phone": CUSTOMER_PHONE, "code": incorrect_code})
 

@@ -139,3 +139,16 @@ async def test_change_without_remaining_favourite_is_deleted(
     await run_alert_job()
 
     assert await execute_sql("SELECT id FROM product_changes") == []
+
+
+async def test_import_makes_one_alert(
+    manager_client, create_favourite, run_alert_job, list_notifications
+):
+    for sku in ("RUG-1", "LAMP-1"):
+        await create_favourite(sku=sku, price_pesewas=15000)
+
+    sheet = b"sku,price\nRUG-1,100\nLAMP-1,120\n"
+    await manager_client.post("/staff/products/import", files={"file": ("prices.csv", sheet)})
+    await run_alert_job()
+
+    assert [alert["title"] for alert in await list_notifications()] == ["2 favourites are cheaper"]

@@ -1,3 +1,6 @@
+import pytest
+
+
 async def test_notification_names_its_subject(order, advance_order, list_notifications):
     await advance_order(order, "confirmed")
 
@@ -31,3 +34,19 @@ async def test_other_customer_sees_no_notification(other_customer_client, order,
     await advance_order(order, "confirmed")
 
     assert (await other_customer_client.get("/notifications")).json()["items"] == []
+
+
+@pytest.mark.parametrize(
+    ("created_after", "expected_status_code"),
+    [
+        ("2026-01-08T12:00:00+23:00", 200),
+        ("2026-01-08T12:00:00", 422),
+        ("0001-01-01T00:00:00+01:00", 422),
+    ],
+)
+async def test_unusual_created_after_is_converted_or_refused(
+    customer_client, created_after, expected_status_code
+):
+    response = await customer_client.get("/notifications", params={"created_after": created_after})
+
+    assert response.status_code == expected_status_code

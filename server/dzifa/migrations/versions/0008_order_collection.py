@@ -45,6 +45,7 @@ def upgrade() -> None:
         ["collector_name"],
         postgresql_using="gin",
         postgresql_ops={"collector_name": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_index(op.f("ix_orders_created_at_id"), "orders", ["created_at", "id"])
     op.create_index("ix_orders_last_digits", "orders", [sa.literal_column('"right"(number, 4)')])

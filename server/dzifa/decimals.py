@@ -8,6 +8,7 @@ from typing import Literal
 ThousandsSeparator = Literal[",", "."] | None
 
 MAX_NUMBER_LENGTH = 25
+SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+[0-9]+")
 AMBIGUOUS_PATTERN = re.compile(r"[1-9][0-9]{0,2}([.,])[0-9]{3}")
 NUMBER_PATTERN = re.compile(
     r"""
@@ -29,6 +30,8 @@ def parse_decimal(text: str, *, thousands_separator: ThousandsSeparator = ",") -
     """
     if re.match(r"-\s*[0-9]", text):
         raise ValueError("Cannot be negative.")
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
+        raise ValueError("Scientific notation can drop digits. Write the number in full.")
     match = NUMBER_PATTERN.fullmatch(text) if len(text) <= MAX_NUMBER_LENGTH else None
     if match is None:
         raise ValueError(f'"{text[:MAX_NUMBER_LENGTH]}" is not a number such as 1800 or 12.50.')

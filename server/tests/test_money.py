@@ -48,7 +48,7 @@ def test_amount_below_one_cedi(text):
         ("100,000,000.01", "more than GHS 100,000,000.00"),
         ("", "not a number"),
         ("$20", "not a number"),
-        ("1e3", "not a number"),
+        ("1.68E+04", "Scientific notation"),
         ("NaN", "not a number"),
         ("1,80,0", "not a number"),
         ("1,800,50", "not a number"),

@@ -11,9 +11,18 @@ from dzifa.schemas import Text
 from dzifa.validation import build_field_error, convert_blank_to_none
 
 MAX_STOCK_QTY = 1_000_000
-TAG_SEPARATOR_PATTERN = re.compile(r"[|,]")
+TAG_SEPARATOR_PATTERN = re.compile(r"[|,\n]")
+CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x1f\x7f-\x9f]")
 # Showrooms may have landlines, so the rule for customers' mobile numbers does not apply.
 SHOWROOM_PHONE_PATTERN = re.compile(r"\+?([ ()-]*[0-9]){9,15}")
+
+
+def normalize_line(text: str) -> str:
+    """Replace each run of line breaks, tabs and spaces of any width with one space."""
+    line = " ".join(text.split())
+    if not line or CONTROL_CHARACTER_PATTERN.search(line):
+        raise build_field_error("Contains an invisible control character. Retype the text.")
+    return line
 
 
 def validate_slug(slug: str) -> str:
@@ -36,8 +45,8 @@ def validate_sku(sku: str) -> str:
 
 def validate_tag(tag: str) -> str:
     if TAG_SEPARATOR_PATTERN.search(tag):
-        raise build_field_error("A tag cannot contain a comma or |.")
-    return tag
+        raise build_field_error("A tag cannot contain a comma, a line break or |.")
+    return normalize_line(tag)
 
 
 def validate_showroom_phone(phone: str) -> str:
@@ -55,8 +64,8 @@ def remove_duplicates(items: list[str]) -> list[str]:
     return list(dict.fromkeys(items))
 
 
-Title = Annotated[Text, Field(min_length=1, max_length=120)]
-TextLine = Annotated[Text, Field(min_length=1, max_length=300)]
+Title = Annotated[Text, Field(min_length=1, max_length=120), AfterValidator(normalize_line)]
+TextLine = Annotated[Text, Field(min_length=1, max_length=300), AfterValidator(normalize_line)]
 OptionalTextLine = Annotated[TextLine | None, BeforeValidator(convert_blank_to_none)]
 Description = Annotated[Text, Field(max_length=5000)]
 

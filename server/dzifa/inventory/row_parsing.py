@@ -4,14 +4,13 @@ import re
 from collections.abc import Mapping
 from typing import Any
 
-from dzifa.decimals import ThousandsSeparator
+from dzifa.decimals import SCIENTIFIC_NOTATION_PATTERN, ThousandsSeparator
 from dzifa.errors import InvalidInputError
 from dzifa.inventory.cell_values import format_cell, parse_cell
 from dzifa.inventory.columns import REQUIRED_COLUMNS, Column
 from dzifa.inventory.sheets import SheetRow, UnreadableCell
 from dzifa.inventory.stored_products import StoredProduct
 
-SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[0-9]([.,][0-9]+)?e\+[0-9]+")
 TEXT_FORMAT_ADVICE = "Format the column as Text and retype the SKU."
 
 

@@ -13,9 +13,8 @@ from dzifa.catalog.models import Product
 from dzifa.catalog.staff_products import lock_product
 from dzifa.errors import InvalidInputError, NotFoundError
 from dzifa.inventory.schemas import StockAdjustment, StockLevel
-from dzifa.orders.models import Order, OrderLine, OrderStatus
+from dzifa.orders.models import OPEN_STATUSES, Order, OrderLine
 
-OPEN_STATUSES = (OrderStatus.SUBMITTED, OrderStatus.CONFIRMED, OrderStatus.READY_FOR_COLLECTION)
 MAX_NAMED_ORDERS = 20
 
 

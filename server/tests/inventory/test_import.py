@@ -56,6 +56,12 @@ async def test_sku_matches_despite_case_and_spaces(import_file, create_product, 
     assert await execute_sql("SELECT sku, price_pesewas FROM products") == [("DZ-1", 200)]
 
 
+async def test_name_is_stored_as_one_line(import_file, fetch_products):
+    await import_file(f'{HEADER}\nA1,"Round\u00a0Jute \n\tRug",Rugs,1')
+
+    assert (await fetch_products())["A1"]["name"] == "Round Jute Rug"
+
+
 async def test_new_category_is_created_once(import_file, create_category):
     await create_category("Wall Art")
 
@@ -121,6 +127,7 @@ async def test_errors_name_each_row_and_column(import_file):
     [
         ("name", "A" * 301),
         ("name", "#REF!"),
+        ("name", "\x1b[32mRug"),
         ("category", "???"),
         ("price", "1.800"),
         ("on_hand_qty", "2.5"),

@@ -1,6 +1,5 @@
 """Validation of one row of a sheet."""
 
-import re
 from collections.abc import Mapping
 from typing import Any
 

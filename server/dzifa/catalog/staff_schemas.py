@@ -74,7 +74,7 @@ class ProductChanges(Changes, total=False):
 
 
 class StaffProductQuery(PageQuery):
-    """`q` matches any part of the SKU, or the start of words in the name, category and tags."""
+    """`q` matches 3 or more characters of a SKU, or word prefixes in name, category and tags."""
 
     q: Annotated[Text, Field(max_length=200)] | None = None
     category_id: UUID | None = None

@@ -1,6 +1,5 @@
 """Conversion of an uploaded picture to WebP."""
 
-import struct
 from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
@@ -69,9 +68,10 @@ def convert_image(file: BinaryIO) -> EncodedImage:
     except Image.DecompressionBombError:
         message = f"The picture has more than {MAX_MEGAPIXELS} megapixels. Scale it down."
         raise InvalidInputError({"file": message}) from None
-    except (OSError, SyntaxError, TypeError, ValueError, struct.error):
+    # Pillow reports damaged pixel or EXIF data with many unrelated exception types.
+    except Exception as error:
         message = "The picture is damaged or incomplete. Export it again."
-        raise InvalidInputError({"file": message}) from None
+        raise InvalidInputError({"file": message}) from error
     return EncodedImage(
         full_size=encode_webp(image, bounds=FULL_SIZE_BOUNDS, quality=FULL_SIZE_QUALITY),
         thumbnail=encode_webp(image, bounds=THUMBNAIL_BOUNDS, quality=THUMBNAIL_QUALITY),

@@ -166,3 +166,17 @@ async def test_count_precedes_uncommitted_collection(
         await count_stock(product, 7)
 
     assert await get_stock_qty(product) == 5
+
+
+async def test_counts_among_cancellations_keep_total(
+    customer_client, create_product, submit_order, count_stock, get_stock_qty
+):
+    product = await create_product(stock_qty=10)
+    orders = [await submit_order(product, qty=2) for _ in range(4)]
+
+    await asyncio.gather(
+        *(count_stock(product, 20) for _ in range(3)),
+        *(customer_client.post(f"/orders/{order['id']}/cancel") for order in orders),
+    )
+
+    assert await get_stock_qty(product) == 20

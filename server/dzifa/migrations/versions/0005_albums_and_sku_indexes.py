@@ -92,4 +92,5 @@ def upgrade() -> None:
         ["sku"],
         postgresql_using="gin",
         postgresql_ops={"sku": "gin_trgm_ops"},
+        postgresql_with={"gin_pending_list_limit": 64},
     )

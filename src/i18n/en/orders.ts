@@ -42,7 +42,7 @@ export const orders = {
     action: 'Cancel order',
     title: 'Cancel this order?',
     message:
-      'We’ll stop holding the items in order {{number}} for you. There’s nothing to pay, and this can’t be undone.',
+      'We’ll stop holding these items for you. There’s nothing to pay, and this can’t be undone.',
     confirm: 'Yes, cancel order',
     dismiss: 'Keep order',
     done: 'Order cancelled',
@@ -59,6 +59,7 @@ export const orders = {
     readyHelp: 'Show this code at the showroom desk.',
     notReady: '{{status}}, not ready yet',
     notReadyHelp: 'Please wait for our SMS before you set off.',
+    overdue: 'Ready, but overdue',
     amountDue: 'Amount due',
     collectBy: 'Collect by',
     call: 'Call {{phone}}',

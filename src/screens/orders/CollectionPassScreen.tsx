@@ -14,6 +14,7 @@ import {showToast} from '@/features/toast/toastSlice';
 import {useAppDispatch} from '@/hooks/storeHooks';
 import type {ScreenProps} from '@/screens/ScreenProps';
 import type {Order} from '@/services/generatedApi';
+import {shadows} from '@/theme/shadows';
 
 import {OrderQueryView} from './components/OrderQueryView';
 import {PassTicket} from './components/PassTicket';
@@ -67,7 +68,7 @@ export function CollectionPassScreen({route}: ScreenProps<'CollectionPass'>) {
                 <ScrollContent refreshControl={refreshControl}>
                   <PassTicket order={order} />
                 </ScrollContent>
-                <View className="mx-4 -mt-7 mb-3">
+                <View style={shadows.raised} className="mx-4 -mt-7 mb-3 rounded-card bg-canvas">
                   <ShareButton order={order} />
                 </View>
               </>

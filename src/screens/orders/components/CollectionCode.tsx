@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {Text, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {TINT_CLASSES} from '@/theme/tones';
 
-// Large enough to read across a desk. Above this scale six digits do not fit in 360 points.
+// Above this scale six digits do not fit in 360 points.
 const MAX_FONT_SCALE = 1.3;
-const styles = StyleSheet.create({digit: {fontSize: 44, lineHeight: 64}});
 
 /** The code in one tile per digit. The commas make a screen reader speak each digit separately. */
 export function CollectionCode({code}: {code: string}) {
@@ -26,9 +25,11 @@ export function CollectionCode({code}: {code: string}) {
           <View
             key={index}
             className={`flex-1 items-center rounded-field ${TINT_CLASSES['accent-text']}`}>
-            <AppText variant="total" style={styles.digit} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              className="text-[44px] font-black leading-[64px] text-foreground">
               {digit}
-            </AppText>
+            </Text>
           </View>
         ))}
       </View>

@@ -53,7 +53,7 @@ export function OrderCancellation({order}: {order: Order}) {
       )}
       <ConfirmationSheet
         title={t('orders.cancellation.title')}
-        message={t('orders.cancellation.message', {number: order.number})}
+        message={t('orders.cancellation.message')}
         confirmAction={{
           label: t('orders.cancellation.confirm'),
           isBusy: isLoading,

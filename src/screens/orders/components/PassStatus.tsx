@@ -43,7 +43,9 @@ export function PassStatus({order}: {order: Order}) {
   }
   if (order.is_overdue) {
     const help = t('orders.overdueHelp', {date: formatDate(collectByDate)});
-    return <StatusRow icon="alert-outline" tone="warning" title={status} help={help} />;
+    return (
+      <StatusRow icon="alert-outline" tone="warning" title={t('orders.pass.overdue')} help={help} />
+    );
   }
   return (
     <StatusRow

@@ -77,7 +77,9 @@ class Database:
             "hide_parameters": True,
         }
         self.write_engine = create_async_engine(self.url, **options)
-        self.read_engine = create_async_engine(self.url, isolation_level="AUTOCOMMIT", **options)
+        self.read_engine = create_async_engine(
+            self.url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True, **options
+        )
 
     @asynccontextmanager
     async def open_write_session(self) -> AsyncIterator[AsyncSession]:

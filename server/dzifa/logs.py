@@ -17,3 +17,5 @@ def configure_logging() -> None:
     )
     # httpx2 logs each request URL at INFO, and the gateway URL holds credentials and codes.
     logging.getLogger("httpx2").setLevel(logging.WARNING)
+    # uvicorn logs each request URL at INFO, with the text that customers and staff search for.
+    logging.getLogger("uvicorn.access").setLevel(logging.WARNING)

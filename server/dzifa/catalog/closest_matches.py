@@ -1,9 +1,10 @@
 """Ranking for a search in which no product has every word."""
 
+from collections.abc import Iterable
 from itertools import accumulate, pairwise, takewhile
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, Select, cast, func, literal, select
+from sqlalchemy import ColumnElement, Select, case, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import TSQUERY
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -15,11 +16,12 @@ from dzifa.catalog.search import SearchTerm, match_tsquery, parse_search_terms
 MAX_MATCH_COUNT = 100
 MAX_CANDIDATE_COUNT = 3000
 MIN_KEYWORD_LENGTH = 3
-# In "lamp with rattan shade", the words after one of these describe the product that precedes it.
-QUALIFIER_WORDS = {"by", "for", "in", "that", "with"}
+# What follows one of these qualifies the product that precedes it: "rug for living room".
+QUALIFIER_MARKERS = {"by", "for", "in", "that", "with"}
 
-# Each word that a product has scores 1. The other weights order products with equally many words.
-HEAD_WORD_WEIGHT = 0.5
+HEAD_WORD_WEIGHT = 1.5
+WORD_WEIGHT = 1.0
+QUALIFIER_WORD_WEIGHT = 0.6
 ADJACENT_PAIR_WEIGHT = 0.1
 CATEGORY_REPETITION_PENALTY = 0.03
 
@@ -29,11 +31,25 @@ def is_keyword(term: SearchTerm) -> bool:
     return term.product_count > 0 and term.word.isalpha() and len(term.word) >= MIN_KEYWORD_LENGTH
 
 
-def find_head_term(terms: list[SearchTerm]) -> SearchTerm | None:
+def remove_qualifiers(terms: list[SearchTerm]) -> list[SearchTerm]:
+    main_terms = list(takewhile(lambda term: term.word not in QUALIFIER_MARKERS, terms))
+    return main_terms if any(map(is_keyword, main_terms)) else terms
+
+
+def get_head_term(terms: list[SearchTerm]) -> SearchTerm:
     """Return the keyword that names the kind of product: "stool" in "teak stool with cushion"."""
-    leading_terms = takewhile(lambda term: term.word not in QUALIFIER_WORDS, terms)
-    keywords = list(filter(is_keyword, leading_terms)) or list(filter(is_keyword, terms))
-    return keywords[-1] if keywords else None
+    return [term for term in remove_qualifiers(terms) if is_keyword(term)][-1]
+
+
+def get_word_weights(terms: list[SearchTerm]) -> dict[str, float]:
+    """Return the weight of each word that a product has, by its tsquery."""
+    main_terms = remove_qualifiers(terms)
+    weights = {
+        term.tsquery: WORD_WEIGHT if term in main_terms else QUALIFIER_WORD_WEIGHT
+        for term in terms
+        if term.product_count
+    }
+    return weights | {get_head_term(terms).tsquery: HEAD_WORD_WEIGHT}
 
 
 def choose_candidate_terms(terms: list[SearchTerm]) -> list[SearchTerm]:
@@ -43,45 +59,46 @@ def choose_candidate_terms(terms: list[SearchTerm]) -> list[SearchTerm]:
     return keywords[: sum(total <= MAX_CANDIDATE_COUNT for total in totals)]
 
 
-def select_any_term(terms: list[SearchTerm]) -> ColumnElement[str]:
-    return select_parsed_tsquery(" | ".join(term.tsquery for term in terms))
+def select_any_tsquery(tsqueries: Iterable[str]) -> ColumnElement[str]:
+    return select(cast(" | ".join(tsqueries), TSQUERY)).scalar_subquery()
 
 
-def select_parsed_tsquery(tsquery: str) -> ColumnElement[str]:
-    return select(cast(tsquery, TSQUERY)).scalar_subquery()
-
-
-def count_matches(search_vector: ColumnElement[str], tsqueries: list[str]) -> ColumnElement[int]:
-    count: ColumnElement[int] = literal(0)
-    for tsquery in tsqueries:
-        count += cast(search_vector.bool_op("@@")(select_parsed_tsquery(tsquery)), Integer)
-    return count
+def sum_matching_weights(
+    search_vector: ColumnElement[str], weights_by_tsquery: dict[str, float]
+) -> ColumnElement[float]:
+    total: ColumnElement[float] = literal(0.0)
+    for tsquery, weight in weights_by_tsquery.items():
+        total += case((search_vector.bool_op("@@")(select_any_tsquery([tsquery])), weight), else_=0)
+    return total
 
 
 def select_closest_ids(
-    terms: list[SearchTerm], head_term: SearchTerm, conditions: list[ColumnElement[bool]]
+    terms: list[SearchTerm], conditions: list[ColumnElement[bool]]
 ) -> Select[UUID]:
     """Score every candidate by its words, then only the best by the costlier measures."""
     search_vector = Product.search_vector.expression
-    word_score = (
-        count_matches(search_vector, [term.tsquery for term in terms])
-        + count_matches(search_vector, [head_term.tsquery]) * HEAD_WORD_WEIGHT
-    ).label("word_score")
-    candidate_terms = [head_term, *choose_candidate_terms(terms)]
+    word_weights = get_word_weights(terms)
+    word_score = sum_matching_weights(search_vector, word_weights).label("word_score")
+    candidate_terms = [get_head_term(terms), *choose_candidate_terms(terms)]
+    is_candidate = match_tsquery(select_any_tsquery(term.tsquery for term in candidate_terms))
     best = (
         select(Product.id, Product.category_id, Product.created_at, search_vector, word_score)
-        .where(match_tsquery(select_any_term(candidate_terms)), *conditions)
+        .where(is_candidate, *conditions)
         .order_by(word_score.desc())
         .fetch(MAX_MATCH_COUNT, with_ties=True)
         .subquery()
     )
 
-    pairs = [f"({first.tsquery}) <-> ({second.tsquery})" for first, second in pairwise(terms)]
+    pair_weights = {
+        f"({first}) <-> ({second})": ADJACENT_PAIR_WEIGHT
+        for first, second in pairwise(word_weights)
+    }
     score = (
         best.c.word_score
-        + count_matches(best.c.search_vector, pairs) * ADJACENT_PAIR_WEIGHT
-        + func.ts_rank(best.c.search_vector, select_any_term(terms))
+        + sum_matching_weights(best.c.search_vector, pair_weights)
+        + func.ts_rank(best.c.search_vector, select_any_tsquery(word_weights))
     )
+    # OFFSET 0 makes PostgreSQL compute the score once, not at each use below.
     scored = select(best, score.label("score")).offset(0).subquery()
 
     tie_breakers = (scored.c.created_at.desc(), scored.c.id.desc())
@@ -98,12 +115,8 @@ async def find_closest_product_ids(
 ) -> list[UUID]:
     """Return the products that pass the filters of `query`, closest to `search_text` first."""
     terms = await parse_search_terms(connection, search_text)
-    head_term = find_head_term(terms)
-    if head_term is None:
+    if not any(map(is_keyword, terms)):
         return []
     filter_values = get_filter_values(query.model_copy(update={"q": None}))
-    matching_terms = [term for term in terms if term.product_count]
-    statement = select_closest_ids(
-        matching_terms, head_term, build_filter_conditions(filter_values)
-    )
+    statement = select_closest_ids(terms, build_filter_conditions(filter_values))
     return list(await connection.scalars(statement, filter_values))

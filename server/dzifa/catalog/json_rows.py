@@ -1,6 +1,6 @@
 """Statements that return their rows as one JSON array.
 
-Pydantic parses that text in a third of the time that ORM objects take to load and validate.
+Parsing that text with Pydantic takes less CPU time than loading ORM objects or plain rows.
 """
 
 from typing import Any

@@ -73,7 +73,7 @@ def select_products(filter_names: Iterable[str]) -> RowSelect:
     return statement.where(*build_filter_conditions(filter_names))
 
 
-# Statements are cached because building one costs about as much CPU time as running it.
+# Statements are cached by shape, which saves building them and their cache keys for each request.
 @lru_cache
 def build_sorted_statement(
     filter_names: tuple[str, ...], sort: ProductSort, has_cursor: bool

@@ -1,6 +1,7 @@
 """Spelling correction against the search vocabulary."""
 
 import itertools
+from dataclasses import replace
 
 from sqlalchemy import select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -59,6 +60,9 @@ async def suggest_spellings(connection: AsyncConnection, term: SearchTerm) -> li
     if not is_correctable or term.is_stop_word or term.product_count > MAX_RARE_PRODUCT_COUNT:
         return [term.word]
     similar_words = await find_similar_words(connection, term)
+    if not similar_words and term.word.endswith("s") and len(term.word) > MIN_LENGTH_FOR_ONE_EDIT:
+        # The vocabulary may hold only the singular.
+        similar_words = await find_similar_words(connection, replace(term, word=term.word[:-1]))
     if term.product_count:
         return [term.word, *similar_words]
     return [*similar_words, *await split_compound_word(connection, term.word)] or [term.word]

@@ -49,6 +49,8 @@ async def test_search_finds_full_match(get_product_page, search_text, expected_n
         ("couches", "Linen Sofa"),
         ("sofa", "Linen Couch"),
         ("jute carpet", "Jute Rug"),
+        ("carp", "Jute Rug"),
+        ("centre tab", "Coffee Table"),
         ("rugs", "Wool Carpet"),
         ("centre table", "Coffee Table"),
         ("center tables", "Coffee Table"),

@@ -29,6 +29,10 @@ async def test_kind_of_product_ranks_first(list_product_names, search_text):
     assert await list_product_names(q=search_text) == ["Brass Tray", "Jute Rug"]
 
 
+async def test_kind_of_product_outranks_two_qualifiers(list_product_names):
+    assert await list_product_names(q="tray for jute rug") == ["Brass Tray", "Jute Rug"]
+
+
 async def test_adjacent_words_rank_first(create_product, list_product_names):
     await create_product(name="Table Lamp")
     await create_product(name="Lamp Table")

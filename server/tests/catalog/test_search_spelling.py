@@ -22,6 +22,7 @@ async def create_catalog(create_product, refresh_vocabulary):
         ("Mirrow, ratt", "mirror ratt", "Rattan Mirror"),
         ("sfoa", "sofa", "Linen Sofa"),
         ("cuoch", "couch", "Linen Sofa"),
+        ("tarys", "tray", "Cane Tray"),
         ("kandle", "candle", "Shea Candle"),
         ("candel with shea", "candle with shea", "Shea Candle"),
         ("linensofa", "linen sofa", "Linen Sofa"),

@@ -34,3 +34,14 @@ test('the cart subtotal sums its lines', async ({shopper}) => {
 
   await expect(shopper.getSubtotalBar()).toContainText('GHS 380.00');
 });
+
+test('a product list loads its later pages on scroll', async ({shopper}) => {
+  await shopper.getButton('See all').click();
+  await shopper.page.getByRole('radio', {name: 'Lowest price'}).click();
+  await shopper.getText('Coconut Shell Candle').hover();
+
+  await expect(async () => {
+    await shopper.page.mouse.wheel(0, 3000);
+    await expect(shopper.getText('Labadi Linen Sofa')).toBeVisible({timeout: 500});
+  }).toPass();
+});

@@ -1,5 +1,5 @@
-import {FlashList} from '@shopify/flash-list';
-import type {ReactElement, ReactNode} from 'react';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
@@ -44,6 +44,8 @@ type Props<Item> = {
   renderCard: (item: Item) => ReactNode;
   columnCount?: number;
   header?: ReactElement;
+  /** The list scrolls to its top, without remounting its cards, when this value changes. */
+  scrollResetKey?: string;
 };
 
 /** A virtualised list of cards with pull to refresh and infinite scroll. */
@@ -53,8 +55,14 @@ export function CardList<Item extends {id: string}>({
   renderCard,
   columnCount = 1,
   header,
+  scrollResetKey,
 }: Props<Item>) {
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [scrollResetKey]);
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -64,6 +72,7 @@ export function CardList<Item extends {id: string}>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={item => item.id}
       renderItem={({item}) => <View className="grow p-1.5">{renderCard(item)}</View>}

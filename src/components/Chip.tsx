@@ -1,10 +1,11 @@
-import {Pressable, View} from 'react-native';
+import type {ReactNode} from 'react';
+import {Pressable, ScrollView, View} from 'react-native';
 
 import {AppText} from './AppText';
 
 type Props = {label: string; isSelected: boolean; onPress: () => void};
 
-/** One option of a single-choice row. The pill is 36 high inside a 44-point target. */
+/** One option of a ChipRow. The pill is 36 high inside a 44-point target. */
 export function Chip({label, isSelected, onPress}: Props) {
   return (
     <Pressable
@@ -20,5 +21,20 @@ export function Chip({label, isSelected, onPress}: Props) {
         </AppText>
       </View>
     </Pressable>
+  );
+}
+
+/** A scrolling row of chips, of which one is selected. It pads its content by the screen margin. */
+export function ChipRow({label, children}: {label: string; children: ReactNode}) {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="gap-2 px-4">
+        {children}
+      </ScrollView>
+    </View>
   );
 }

@@ -7,16 +7,20 @@ import {CardList, type ListQuery} from './CardList';
 import {ProductCard} from './ProductCard';
 import {Skeleton} from './Skeleton';
 
-type Props = {products: Product[]; query: ListQuery; header?: ReactElement};
+type Props = {
+  products: Product[];
+  query: ListQuery;
+  header?: ReactElement;
+  scrollResetKey?: string;
+};
 
-export function ProductGrid({products, query, header}: Props) {
+export function ProductGrid({products, ...listProps}: Props) {
   return (
     <CardList
       items={products}
-      query={query}
-      header={header}
       columnCount={2}
       renderCard={product => <ProductCard product={product} />}
+      {...listProps}
     />
   );
 }

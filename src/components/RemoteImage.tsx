@@ -8,7 +8,7 @@ import {resolveMediaUrl} from '@/utils/apiUrl';
 
 import {Icon} from './Icon';
 
-function ImageLayer({url}: {url: string}) {
+function ImageLayer({url, onLoad}: {url: string; onLoad?: () => void}) {
   const isOffline = useAppSelector(selectIsOffline);
   // A failed load is retried when the URL or the connection changes.
   const attemptKey = `${url} ${isOffline}`;
@@ -19,6 +19,7 @@ function ImageLayer({url}: {url: string}) {
       recyclingKey={url}
       cachePolicy="memory-disk"
       accessibilityLabel=""
+      onLoad={onLoad}
       onError={() => setFailedAttemptKey(attemptKey)}
       style={StyleSheet.absoluteFill}
     />
@@ -32,13 +33,19 @@ type Props = {
   className: string;
 };
 
-/** A decorative picture over the placeholder that shows while it is missing or broken. */
+/** A decorative picture. A placeholder shows while it is loading, missing or broken. */
 export function RemoteImage({url, previewUrl, className}: Props) {
+  // The placeholder is removed on load, because it would show through a transparent picture.
+  const [loadedUrl, setLoadedUrl] = useState<string>();
   return (
     <View className={`items-center justify-center overflow-hidden bg-placeholder ${className}`}>
-      <Icon name="image-outline" size={28} color="muted" />
+      {url !== loadedUrl && (
+        <View testID="image-placeholder">
+          <Icon name="image-outline" size={28} color="muted" />
+        </View>
+      )}
       {previewUrl ? <ImageLayer url={previewUrl} /> : null}
-      {url ? <ImageLayer url={url} /> : null}
+      {url ? <ImageLayer url={url} onLoad={() => setLoadedUrl(url)} /> : null}
     </View>
   );
 }

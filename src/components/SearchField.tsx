@@ -1,3 +1,4 @@
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, TextInput, View} from 'react-native';
 
@@ -10,21 +11,30 @@ import {IconButton} from './IconButton';
 const MAX_QUERY_LENGTH = 200;
 const FIELD_CLASSES = 'min-h-11 flex-row items-center gap-2 rounded-field bg-surface pl-3';
 
-type Props = {value: string; onChangeText: (text: string) => void};
+type Props = {value: string; onChangeText: (text: string) => void; onSubmit: () => void};
 
-export function SearchField({value, onChangeText}: Props) {
+export function SearchField({value, onChangeText, onSubmit}: Props) {
   const {t} = useTranslation();
   const palette = usePalette();
+  const inputRef = useRef<TextInput>(null);
+
+  function clearText() {
+    onChangeText('');
+    inputRef.current?.focus();
+  }
+
   return (
     <View className={`flex-1 ${FIELD_CLASSES}`}>
       <Icon name="magnify" />
       <TextInput
+        ref={inputRef}
         role="searchbox"
         aria-label={t('shop.searchLabel')}
         placeholder={t('shop.searchPlaceholder')}
         placeholderTextColor={palette.muted}
         value={value}
         onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
         maxLength={MAX_QUERY_LENGTH}
         autoFocus
         autoCapitalize="none"
@@ -33,11 +43,7 @@ export function SearchField({value, onChangeText}: Props) {
         className="min-h-11 min-w-0 flex-1 py-0 text-[15px] text-foreground"
       />
       {value !== '' && (
-        <IconButton
-          icon="close-circle"
-          label={t('common.clearSearch')}
-          onPress={() => onChangeText('')}
-        />
+        <IconButton icon="close-circle" label={t('common.clearSearch')} onPress={clearText} />
       )}
     </View>
   );

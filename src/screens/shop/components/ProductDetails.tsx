@@ -16,6 +16,7 @@ import type {BundleSummary, Product} from '@/services/generatedApi';
 import {formatPesewas} from '@/utils/money';
 
 import {ContainingBundles} from './ContainingBundles';
+import {FitSection} from './FitSection';
 import {ProductCarousel} from './ProductCarousel';
 import {ProductSpecifications} from './ProductSpecifications';
 
@@ -55,6 +56,7 @@ export function ProductDetails({product, bundles}: {product: Product; bundles: B
           </View>
         </View>
         <ProductSpecifications product={product} />
+        <FitSection product={product} />
         {product.description !== '' && (
           <Section title={t('shop.description')}>
             <AppText>{product.description}</AppText>

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '@/components/AppText';
+import {BottomSheet} from '@/components/BottomSheet';
+import {Button, type ButtonProps} from '@/components/Button';
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
+import type {SpaceEditorState} from '../useSpaceEditor';
+import {SpaceForm} from './SpaceForm';
+
+type ConfirmationProps = {message: string; confirmAction: ButtonProps; dismissAction: ButtonProps};
+
+function ConfirmationStep({message, confirmAction, dismissAction}: ConfirmationProps) {
+  useAnnouncement(message);
+  return (
+    <>
+      <AppText className="px-1">{message}</AppText>
+      <Button variant="destructive" {...confirmAction} />
+      <Button variant="outline" {...dismissAction} />
+    </>
+  );
+}
+
+/** The editor's current step, as the content of a BottomSheet. */
+export function SpaceEditor({editor}: {editor: SpaceEditorState}) {
+  const {t} = useTranslation();
+  const showForm = () => editor.setStep('form');
+  switch (editor.step) {
+    case 'form':
+      return <SpaceForm editor={editor} />;
+    case 'confirmDelete':
+      return (
+        <ConfirmationStep
+          message={t('spaces.editor.deleteMessage', {name: editor.editedSpace?.name})}
+          confirmAction={{label: t('spaces.editor.confirmDelete'), onPress: editor.deleteSpace}}
+          dismissAction={{label: t('spaces.editor.keep'), onPress: showForm}}
+        />
+      );
+    case 'confirmDiscard':
+      return (
+        <ConfirmationStep
+          message={t('spaces.editor.discardMessage')}
+          confirmAction={{label: t('spaces.editor.discard'), onPress: editor.closeEditor}}
+          dismissAction={{label: t('spaces.editor.keepEditing'), onPress: showForm}}
+        />
+      );
+  }
+}
+
+export function SpaceEditorSheet({editor}: {editor: SpaceEditorState}) {
+  return (
+    <BottomSheet title={editor.title} isOpen={editor.isOpen} onClose={editor.requestClose}>
+      <SpaceEditor editor={editor} />
+    </BottomSheet>
+  );
+}

@@ -16,6 +16,10 @@ export const common = {
   decreaseQty: 'Decrease quantity of {{name}}',
   increaseQty: 'Increase quantity of {{name}}',
   clearSearch: 'Clear search',
+  photoPosition: '{{position}} of {{count}}',
+  previousPhoto: 'Previous photo',
+  nextPhoto: 'Next photo',
+  openPhotoHint: 'Opens the photo full screen',
   availability: {
     in_stock: 'In stock',
     low_stock: 'Low stock',

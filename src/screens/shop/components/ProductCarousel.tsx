@@ -1,57 +1,66 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
+import {PageDots} from '@/components/PageDots';
+import {Pager} from '@/components/Pager';
+import {PhotoButton} from '@/components/PhotoButton';
+import {PhotoViewer} from '@/components/PhotoViewer';
 import {RemoteImage} from '@/components/RemoteImage';
+import {usePageIndex} from '@/hooks/usePageIndex';
 import type {Product} from '@/services/generatedApi';
 
 // Leaves room for the name and price above the total bar on a short screen.
 const MAX_WINDOW_HEIGHT_RATIO = 0.47;
 
 export function ProductCarousel({product}: {product: Product}) {
-  const {t} = useTranslation();
   const {width, height: windowHeight} = useWindowDimensions();
-  const height = Math.min(width, windowHeight * MAX_WINDOW_HEIGHT_RATIO);
-  const [currentIndex, setCurrentIndex] = useState(0);
-  const urls = product.image_urls.length > 0 ? product.image_urls : [null];
+  const pageSize = {width, height: Math.min(width, windowHeight * MAX_WINDOW_HEIGHT_RATIO)};
+  const photos = product.image_urls.map((url, index) => ({
+    url,
+    thumbnail_url: index === 0 ? product.thumbnail_url : null,
+  }));
+  const [currentIndex, setCurrentIndex] = usePageIndex(photos.length);
+  const [isViewerOpen, setIsViewerOpen] = useState(false);
 
+  if (photos.length === 0) {
+    return (
+      <View style={pageSize}>
+        <RemoteImage url={null} className="flex-1" />
+      </View>
+    );
+  }
   return (
     <View>
-      <ScrollView
-        horizontal
-        pagingEnabled
-        showsHorizontalScrollIndicator={false}
-        scrollEventThrottle={32}
-        onScroll={event => setCurrentIndex(Math.round(event.nativeEvent.contentOffset.x / width))}>
-        {urls.map((url, index) => (
-          <View
-            key={index}
-            accessible
-            role="img"
-            aria-label={t('shop.photoLabel', {
-              name: product.name,
-              position: index + 1,
-              count: urls.length,
-            })}
-            style={{width, height}}>
+      <Pager
+        items={photos}
+        pageSize={pageSize}
+        currentIndex={currentIndex}
+        onIndexChange={setCurrentIndex}
+        renderPage={(photo, {index, isVisited}) => (
+          <PhotoButton
+            title={product.name}
+            index={index}
+            photoCount={photos.length}
+            onPress={() => setIsViewerOpen(true)}>
             <RemoteImage
-              url={url}
-              previewUrl={index === 0 ? product.thumbnail_url : null}
+              url={isVisited ? photo.url : null}
+              previewUrl={photo.thumbnail_url}
               className="flex-1"
             />
-          </View>
-        ))}
-      </ScrollView>
-      {urls.length > 1 && (
-        <View className="absolute bottom-3 flex-row gap-1.5 self-center rounded-full bg-scrim/40 p-1.5">
-          {urls.map((_url, index) => (
-            <View
-              key={index}
-              className={`h-1.5 rounded-full bg-on-accent ${index === currentIndex ? 'w-4' : 'w-1.5 opacity-60'}`}
-            />
-          ))}
-        </View>
-      )}
+          </PhotoButton>
+        )}
+      />
+      <View className="pointer-events-none absolute bottom-3 self-center">
+        <PageDots currentIndex={currentIndex} pageCount={photos.length} />
+      </View>
+      <PhotoViewer
+        title={product.name}
+        photos={photos}
+        currentIndex={currentIndex}
+        onIndexChange={setCurrentIndex}
+        isOpen={isViewerOpen}
+        onClose={() => setIsViewerOpen(false)}
+      />
     </View>
   );
 }

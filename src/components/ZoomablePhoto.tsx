@@ -34,6 +34,7 @@ export function ZoomablePhoto({photo, frame, page, isZoomed, onZoomedChange}: Pr
   }, [page.isCurrent, zoom]);
 
   const pinch = Gesture.Pinch()
+    .withTestId('photo-pinch')
     .onChange(({scaleChange, focalX, focalY}) => {
       const scaledZoom = scaleZoom(zoom.get(), scaleChange, {x: focalX, y: focalY}, frame);
       zoom.set(clampTranslation(scaledZoom, photoSize, frame));
@@ -52,6 +53,7 @@ export function ZoomablePhoto({photo, frame, page, isZoomed, onZoomedChange}: Pr
     });
 
   const doubleTap = Gesture.Tap()
+    .withTestId('photo-double-tap')
     .numberOfTaps(2)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(({x, y}) => {

@@ -1,4 +1,4 @@
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import type {FieldErrors} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type ScrollView, View} from 'react-native';
@@ -31,6 +31,13 @@ export function DesignRequestScreen() {
   const scrollRef = useRef<ScrollView>(null);
   const formViewRef = useRef<View>(null);
   const fieldViews = useRef<Partial<Record<FieldName, View | null>>>({});
+
+  // An effect, so that the notice is laid out before the scroll.
+  useEffect(() => {
+    if (submission.status === 'failed' || submission.status === 'replayed') {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [submission]);
 
   function submitForm(input: DesignRequestInput) {
     Keyboard.dismiss();

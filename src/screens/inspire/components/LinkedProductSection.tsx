@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {AppText} from '@/components/AppText';
 import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ProductRail} from '@/components/ProductRail';
@@ -32,7 +33,13 @@ export function LinkedProductSection({title, linkedProducts}: Props) {
   }
 
   return (
-    <Section title={title}>
+    <Section
+      title={title}
+      action={
+        !isEmpty && (
+          <AppText variant="supporting">{t('common.itemCount', {count: products.length})}</AppText>
+        )
+      }>
       {!isEmpty && <ProductRail products={products} />}
       {renderStatus()}
     </Section>

@@ -53,13 +53,17 @@ export function PhotoAlbum({album}: {album: Album}) {
         color="accent-text"
         onIndexChange={setCurrentIndex}
       />
+      {currentPhoto?.caption ? (
+        <AppText className={`px-4 pb-3 text-center ${album.photos.length > 1 ? '' : 'pt-3'}`}>
+          {currentPhoto.caption}
+        </AppText>
+      ) : null}
     </View>
   );
 
   return (
     <>
       <ScrollContent hero={gallery}>
-        {currentPhoto?.caption ? <AppText>{currentPhoto.caption}</AppText> : null}
         {taggedIds.length > 0 && (
           <LinkedProductSection
             key={currentIndex}

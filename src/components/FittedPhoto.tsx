@@ -36,7 +36,8 @@ export function FittedPhoto({photo, shouldLoadFullSize, onAspectRatioLoad}: Prop
           testID="fitted-photo"
           source={resolveMediaUrl(url)}
           contentFit="contain"
-          allowDownscaling={false}
+          // Uploads are at most 1600 pixels wide. Android crashes on a far larger bitmap.
+          allowDownscaling={!url.startsWith('/')}
           cachePolicy="memory-disk"
           accessibilityLabel=""
           onLoad={({source}) => {

@@ -1,5 +1,5 @@
-import {type ReactNode, useEffect, useRef, useState} from 'react';
-import {FlatList, type NativeScrollEvent, type NativeSyntheticEvent, View} from 'react-native';
+import {type ReactNode, useCallback, useLayoutEffect, useRef, useState} from 'react';
+import {type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View} from 'react-native';
 
 import type {Size} from '@/features/photos/photoGeometry';
 
@@ -28,9 +28,8 @@ export function Pager<Item>({
   renderPage,
   isSwipeEnabled = true,
 }: Props<Item>) {
-  const listRef = useRef<FlatList<Item>>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const scrolledIndex = useRef(currentIndex);
-  const [initialIndex] = useState(currentIndex);
   const [visitedIndexes, setVisitedIndexes] = useState([currentIndex]);
   const {width} = pageSize;
 
@@ -38,50 +37,49 @@ export function Pager<Item>({
     setVisitedIndexes([...visitedIndexes, currentIndex]);
   }
 
-  // Follows a currentIndex that was changed by something other than a swipe.
-  useEffect(() => {
-    if (scrolledIndex.current !== currentIndex) {
-      scrolledIndex.current = currentIndex;
-      listRef.current?.scrollToOffset({offset: currentIndex * width, animated: false});
-    }
+  const scrollToCurrentPage = useCallback(() => {
+    scrolledIndex.current = currentIndex;
+    scrollRef.current?.scrollTo({x: currentIndex * width, animated: false});
   }, [currentIndex, width]);
+
+  // Follows a currentIndex that was changed by something other than a swipe.
+  useLayoutEffect(() => {
+    if (scrolledIndex.current !== currentIndex) {
+      scrollToCurrentPage();
+    }
+  }, [currentIndex, scrollToCurrentPage]);
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>) {
     const index = Math.round(event.nativeEvent.contentOffset.x / width);
-    // iOS reports offsets beyond both ends while the list bounces.
+    // iOS reports offsets beyond both ends while the view bounces.
     if (index !== scrolledIndex.current && index >= 0 && index < items.length) {
       scrolledIndex.current = index;
       onIndexChange(index);
     }
   }
 
-  function renderItem({item, index}: {item: Item; index: number}) {
-    const isCurrent = index === currentIndex;
-    return (
-      <View aria-hidden={!isCurrent} style={pageSize} className="overflow-hidden">
-        {Math.abs(index - currentIndex) <= 1 &&
-          renderPage(item, {index, isCurrent, isVisited: visitedIndexes.includes(index)})}
-      </View>
-    );
-  }
-
   return (
     <View style={pageSize}>
-      <FlatList
-        ref={listRef}
+      <ScrollView
+        ref={scrollRef}
         testID="pager"
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(_item, index) => String(index)}
-        getItemLayout={(_items, index) => ({index, length: width, offset: index * width})}
-        initialScrollIndex={initialIndex}
+        onContentSizeChange={scrollToCurrentPage}
         onScroll={handleScroll}
         scrollEventThrottle={32}
         scrollEnabled={isSwipeEnabled}
         horizontal
         pagingEnabled
-        showsHorizontalScrollIndicator={false}
-      />
+        showsHorizontalScrollIndicator={false}>
+        {items.map((item, index) => {
+          const isCurrent = index === currentIndex;
+          return (
+            <View key={index} aria-hidden={!isCurrent} style={pageSize} className="overflow-hidden">
+              {Math.abs(index - currentIndex) <= 1 &&
+                renderPage(item, {index, isCurrent, isVisited: visitedIndexes.includes(index)})}
+            </View>
+          );
+        })}
+      </ScrollView>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import {type RouteProp, useNavigation} from '@react-navigation/native';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -58,7 +58,7 @@ function DesignRequestList({firstRequestId}: {firstRequestId: string | undefined
   );
 }
 
-type Props = {route: RouteProp<ReactNavigation.RootParamList, 'MyRequests'>};
+type Props = {route: {params?: ReactNavigation.RootParamList['MyRequests']}};
 
 export function MyRequestsScreen({route}: Props) {
   const {t} = useTranslation();

@@ -40,6 +40,10 @@ export function DesignRequestNotice({submission}: {submission: Submission}) {
   const isOffline = useAppSelector(selectIsOffline);
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
+  // Ending the session aborts the request, so its error does not identify the 401.
+  if (submission.status === 'failed' && !isSignedIn) {
+    return <Notice tone="error" message={t('errors.unauthorized')} />;
+  }
   if (submission.status === 'failed') {
     return <FailureNotice error={submission.error} />;
   }

@@ -69,7 +69,7 @@ it('stops on a tab switch', async () => {
 it('stops when a product opens', async () => {
   await playVideo();
 
-  await pressButton(/Rattan Mirror.*GHS/);
+  await pressButton(/^Rattan Mirror/);
 
   await screen.findByText('Part of these looks');
   expect(queryVideo()).toBeNull();

@@ -9,6 +9,7 @@ import {resolveMediaUrl} from '@/utils/apiUrl';
 // Limits the data spent on a part that is never watched. Android's default is 50 s.
 const FORWARD_BUFFER_SECONDS = 15;
 const FORWARD_BUFFER_MS = FORWARD_BUFFER_SECONDS * 1000;
+const ANDROID_CONTROLS = {hideNext: true, hidePrevious: true};
 
 type Props = {
   url: string;
@@ -47,7 +48,7 @@ export function VideoStream({url, initialPositionSeconds, onPositionChange, onEr
         testID="video"
         source={source}
         controls
-        controlsStyles={{hideNext: true, hidePrevious: true}}
+        controlsStyles={ANDROID_CONTROLS}
         resizeMode="contain"
         ignoreSilentSwitch="ignore"
         preferredForwardBufferDuration={FORWARD_BUFFER_SECONDS}

@@ -1,0 +1,134 @@
+import NetInfo, {type NetInfoState} from '@react-native-community/netinfo';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {http, HttpResponse} from 'msw';
+
+import {endSession} from '@/features/session/sessionSlice';
+import {renderApp} from '@/testing/renderApp';
+
+import {buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
+import {buildErrorResponse, getRouteUrl} from '../../dev/inMemoryApi/responses';
+import {
+  apiServer,
+  disconnectNetwork,
+  dropNextRequest,
+  recordRequests,
+} from '../../dev/inMemoryApi/server';
+
+const BANNER_TEXT = 'Offline – prices may be out of date';
+
+async function emitNetInfoState(isConnected: boolean) {
+  const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
+  await act(async () => listener?.({isConnected} as NetInfoState));
+}
+
+const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+
+/** Waits in real time, during which requests complete. */
+const sleep = (durationMs: number) =>
+  act(() => new Promise(resolve => setTimeout(resolve, durationMs)));
+
+async function renderOffline() {
+  disconnectNetwork();
+  const healthRequests = recordRequests('get', '/health');
+  const app = await renderApp();
+  await screen.findByText('You’re offline');
+  await waitFor(() => expect(healthRequests).not.toHaveLength(0));
+  return {...app, healthRequests};
+}
+
+it('shows the banner when NetInfo reports no connection', async () => {
+  await renderApp();
+  await screen.findByText('Rattan Mirror');
+  disconnectNetwork();
+
+  await emitNetInfoState(false);
+
+  expect(screen.getByText(BANNER_TEXT)).toBeVisible();
+});
+
+it('ends a NetInfo blip through /health, and refetches', async () => {
+  await renderApp();
+  await screen.findByText('Rattan Mirror');
+  catalogData.products = [buildProduct({name: 'Ribbed Vase'})];
+
+  await emitNetInfoState(false);
+
+  expect(await screen.findByText('Ribbed Vase')).toBeVisible();
+  expect(screen.queryByText(BANNER_TEXT)).toBeNull();
+});
+
+it('refetches a request that was lost', async () => {
+  dropNextRequest('get', '/categories');
+
+  await renderApp();
+
+  expect(await screen.findByText('Mirrors')).toBeVisible();
+});
+
+it('recovers at the next poll when the server returns', async () => {
+  await renderOffline();
+
+  apiServer.resetHandlers();
+  await advanceTime(5000);
+
+  expect(await screen.findByText('Mirrors')).toBeVisible();
+});
+
+it('recovers after a session has ended while offline', async () => {
+  const {store} = await renderOffline();
+  await act(async () => store.dispatch(endSession()));
+  await screen.findByText('You’re offline');
+
+  apiServer.resetHandlers();
+  await advanceTime(5000);
+
+  expect(await screen.findByText('Mirrors')).toBeVisible();
+});
+
+it('stays offline when NetInfo reports a connection that carries no data', async () => {
+  await renderOffline();
+
+  await emitNetInfoState(true);
+
+  expect(screen.getByText(BANNER_TEXT)).toBeVisible();
+});
+
+it('stays offline while /health answers 503', async () => {
+  await renderOffline();
+  apiServer.use(http.all('*', () => buildErrorResponse(503, 'database_unavailable')));
+
+  await advanceTime(5000);
+  await sleep(500);
+
+  expect(screen.getByText(BANNER_TEXT)).toBeVisible();
+});
+
+it('counts a carrier’s top-up page as offline', async () => {
+  apiServer.use(http.all('*', () => HttpResponse.html('<h1>Buy a data bundle</h1>')));
+
+  await renderApp();
+
+  expect(await screen.findByText(BANNER_TEXT)).toBeVisible();
+});
+
+it('does not refetch in a loop while one route is unreachable', async () => {
+  apiServer.use(http.get(getRouteUrl('/categories'), () => HttpResponse.error()));
+  const requests = recordRequests('get', '/categories');
+  await renderApp();
+  await waitFor(() => expect(requests.length).toBeGreaterThan(1));
+
+  await sleep(1000);
+
+  expect(requests).toHaveLength(2);
+});
+
+it('does not poll /health while online', async () => {
+  const healthRequests = recordRequests('get', '/health');
+  await renderApp();
+  await screen.findByText('Rattan Mirror');
+
+  await emitNetInfoState(true);
+  await advanceTime(10_000);
+
+  expect(healthRequests).toEqual([]);
+});

@@ -15,7 +15,10 @@ import {PersistGate} from 'redux-persist/integration/react';
 import {ToastHost} from '@/components/ToastHost';
 import {type DeviceServices, DeviceServicesContext} from '@/device/DeviceServices';
 import {useConnectivityMonitor} from '@/hooks/useConnectivityMonitor';
+import {useDeviceNotifications} from '@/hooks/useDeviceNotifications';
+import {useFavouritesSubscription} from '@/hooks/useFavouritesSubscription';
 import {useForegroundRefetch} from '@/hooks/useForegroundRefetch';
+import {useLiveUpdates} from '@/hooks/useLiveUpdates';
 import {RootStack} from '@/navigation/RootStack';
 import {useNavigationTheme} from '@/navigation/useNavigationTheme';
 import type {AppStore} from '@/store';
@@ -32,6 +35,9 @@ export type AppProps = {
 function AppSubscriptions() {
   useConnectivityMonitor();
   useForegroundRefetch();
+  useFavouritesSubscription();
+  useLiveUpdates();
+  useDeviceNotifications();
   return null;
 }
 

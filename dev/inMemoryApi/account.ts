@@ -27,6 +27,7 @@ export const accountHandlers = [
     HttpResponse.json<SignInResult>({token: SESSION_TOKEN, profile_id: accountData.profile.id}),
   ),
   http.post(getRouteUrl('/auth/sign-out'), () => new HttpResponse(null, {status: 204})),
+  http.delete(getRouteUrl('/account'), () => new HttpResponse(null, {status: 204})),
   http.get(getRouteUrl('/profile'), () => HttpResponse.json(accountData.profile)),
   http.patch<never, ProfileChanges>(getRouteUrl('/profile'), async ({request}) =>
     HttpResponse.json(Object.assign(accountData.profile, await request.json())),

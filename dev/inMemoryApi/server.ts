@@ -56,3 +56,13 @@ export function recordRequests(method: Method, path: string): Request[] {
   );
   return requests;
 }
+
+/** Suspends the next matching request. Returns the function that resumes it. */
+export function suspendNextRequest(method: Method, path: string): () => void {
+  let resumeRequest: () => void;
+  const resumption = new Promise<void>(resolve => {
+    resumeRequest = resolve;
+  });
+  apiServer.use(http[method](getRouteUrl(path), () => resumption, {once: true}));
+  return () => resumeRequest();
+}

@@ -1,9 +1,11 @@
 import {createContext, use} from 'react';
 
+import type {NotificationService} from './NotificationService';
 import type {SecureStorage} from './SecureStorage';
 
 /** The phone capabilities that an entry point hands to the app. */
 export type DeviceServices = {
+  notifications: NotificationService;
   secureStorage: SecureStorage;
 };
 

@@ -1,7 +1,8 @@
-import EncryptedStorage from 'react-native-encrypted-storage';
-
 import type {DeviceServices} from './DeviceServices';
+import {createNativeNotifications} from './nativeNotifications';
+import {nativeSecureStorage} from './nativeSecureStorage';
 
 export const nativeDeviceServices: DeviceServices = {
-  secureStorage: EncryptedStorage,
+  notifications: createNativeNotifications(),
+  secureStorage: nativeSecureStorage,
 };

@@ -4,13 +4,24 @@ export const accountApi = generatedApi.enhanceEndpoints({
   addTagTypes: ['Profile'],
   endpoints: {
     getProfile: {providesTags: ['Profile']},
-    updateProfile: {invalidatesTags: ['Profile']},
+    updateProfile: {
+      invalidatesTags: ['Profile'],
+      onQueryStarted({profileChanges}, {dispatch, queryFulfilled}) {
+        const optimisticUpdate = dispatch(
+          generatedApi.util.updateQueryData('getProfile', undefined, profile => {
+            Object.assign(profile, profileChanges);
+          }),
+        );
+        queryFulfilled.catch(optimisticUpdate.undo);
+      },
+    },
   },
 });
 
 export const {
+  useDeleteAccountMutation,
   useGetProfileQuery,
   useRequestCodeMutation,
-  useSignOutMutation,
+  useUpdateProfileMutation,
   useVerifyCodeMutation,
 } = accountApi;

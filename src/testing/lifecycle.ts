@@ -5,6 +5,7 @@ import {configure} from '@testing-library/react-native';
 
 import {resetSeededData} from '../../dev/inMemoryApi/seededData';
 import {apiServer} from '../../dev/inMemoryApi/server';
+import {trackAppStateListeners} from './appState';
 
 configure({asyncUtilTimeout: 10_000});
 
@@ -15,6 +16,7 @@ beforeEach(async () => {
   jest.clearAllTimers();
   apiServer.resetHandlers();
   resetSeededData();
+  trackAppStateListeners();
   await AsyncStorage.clear();
 });
 

@@ -9,3 +9,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// msw's WebSocket support needs two globals that React Native's Jest environment lacks.
+globalThis.addEventListener ??= () => {};
+globalThis.WebSocket ??= class {} as unknown as typeof WebSocket;

@@ -8,7 +8,7 @@ import {startSession} from '@/features/session/sessionSlice';
 import {dismissToast} from '@/features/toast/toastSlice';
 import type {TabParamList} from '@/navigation/types';
 import type {Product} from '@/services/generatedApi';
-import {createStore} from '@/store';
+import {type AppStore, createStore} from '@/store';
 
 import {SESSION_TOKEN} from '../../dev/inMemoryApi/account';
 import {createStandInServices} from '../../dev/standInServices';
@@ -73,4 +73,23 @@ export async function renderApp(options: RenderOptions = {}) {
 export async function pressButton(name: string | RegExp): Promise<void> {
   const button = await screen.findByRole('button', {name, disabled: false});
   await act(async () => fireEvent.press(button));
+}
+
+/** Completes the Sign-in screen, which must be open. */
+export async function completeSignIn(): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText('Mobile number'), '024 412 3456');
+  await pressButton('Send code');
+  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  await waitFor(() => expect(screen.queryByLabelText('6-digit code')).not.toBeOnTheScreen());
+}
+
+/** Waits until no request is pending and the last response is rendered. */
+export async function waitForIdleApi(store: AppStore): Promise<void> {
+  await waitFor(() => {
+    const {queries, mutations} = store.getState().api;
+    const statuses = Object.values({...queries, ...mutations}).map(request => request?.status);
+    expect(statuses).not.toContain('pending');
+  });
+  // Redux Toolkit batches RTK Query's store notifications until the next frame.
+  await act(() => jest.advanceTimersByTimeAsync(100));
 }

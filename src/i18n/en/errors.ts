@@ -13,6 +13,7 @@ export const errors = {
   insufficient_stock:
     'Some items have just sold out, so we’ve updated your order. Check it, then submit again.',
   showroom_unavailable: 'That showroom is closed for collection. Please choose another.',
+  too_many_favourites: 'Your favourites are full. Remove one to make room.',
   too_many_open_requests:
     'You have three requests waiting for a designer. Withdraw one in My requests, or wait for a reply.',
   too_many_submitted_orders:

@@ -1,15 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {DividedCard} from '@/components/DividedCard';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {selectIsSignedIn} from '@/features/session/sessionSlice';
 import {useAppSelector} from '@/hooks/storeHooks';
 
 import {GuestCard} from './components/GuestCard';
+import {NotificationsToggle} from './components/NotificationsToggle';
 import {PrivacyLink} from './components/PrivacyLink';
 import {ProfileCard} from './components/ProfileCard';
 import {SettingsGroup, SettingsLink} from './components/SettingsGroup';
+import {SignOutLink} from './components/SignOutLink';
 
 export function AccountScreen() {
   const {t} = useTranslation();
@@ -69,8 +72,21 @@ export function AccountScreen() {
               onPress={() => navigation.navigate('EditProfile')}
             />
           )}
+          {isSignedIn && <NotificationsToggle />}
           <PrivacyLink />
         </SettingsGroup>
+
+        {isSignedIn && (
+          <DividedCard>
+            <SignOutLink />
+            <SettingsLink
+              icon="trash-can-outline"
+              title={t('account.deletion.title')}
+              isDestructive
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </DividedCard>
+        )}
       </ScrollContent>
     </Screen>
   );

@@ -14,6 +14,7 @@ import {CardListSkeleton} from '@/components/Skeleton';
 import {StatusMessage} from '@/components/StatusMessage';
 import {selectUnitCount} from '@/features/cart/cartSlice';
 import {useAppSelector} from '@/hooks/storeHooks';
+import {useFirstPermissionRequest} from '@/hooks/useNotificationPermission';
 import {useOpenShop} from '@/hooks/useOpenShop';
 import type {ScreenProps} from '@/screens/ScreenProps';
 import type {Order} from '@/services/generatedApi';
@@ -50,6 +51,7 @@ export function OrderConfirmationScreen({route}: ScreenProps<'OrderConfirmation'
   const {orderId} = route.params;
   const query = useGetOrderQuery({orderId});
   const remainingUnitCount = useAppSelector(selectUnitCount);
+  useFirstPermissionRequest();
 
   function openOrder() {
     navigation.navigate(

@@ -1,0 +1,80 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+
+import {pressButton, renderApp} from '@/testing/renderApp';
+import {closeSocket} from '@/testing/sockets';
+
+import {
+  disconnectNetwork,
+  refuseNextRequest,
+  suspendNextRequest,
+} from '../../../dev/inMemoryApi/server';
+
+const getDeleteButton = () => screen.getByRole('button', {name: 'Delete my account'});
+
+async function typeConfirmation(text: string) {
+  const app = await renderApp({tab: 'AccountTab', isSignedIn: true});
+  await pressButton('Delete account');
+  fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), text);
+  return app;
+}
+
+it.each(['', 'DELET', 'delete'])('is disabled for the text "%s"', async text => {
+  await typeConfirmation(text);
+
+  expect(getDeleteButton()).toBeDisabled();
+});
+
+it('accepts the space that a keyboard adds after a word', async () => {
+  await typeConfirmation('DELETE ');
+
+  expect(getDeleteButton()).toBeEnabled();
+});
+
+it('signs out and opens Shop', async () => {
+  const {store} = await typeConfirmation('DELETE');
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText('Shop by category')).toBeVisible();
+  expect(store.getState().session.token).toBeNull();
+});
+
+it('confirms the deletion when the socket closes before the response', async () => {
+  const resumeRequest = suspendNextRequest('delete', '/account');
+  await typeConfirmation('DELETE');
+  fireEvent.press(getDeleteButton());
+
+  await closeSocket(4401);
+  resumeRequest();
+
+  expect(await screen.findByText('Your account has been deleted')).toBeVisible();
+});
+
+it('stays signed in after a failure', async () => {
+  refuseNextRequest('delete', '/account', 500, 'internal_error');
+  await typeConfirmation('DELETE');
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText(/Something went wrong/)).toBeVisible();
+  expect(getDeleteButton()).toBeEnabled();
+});
+
+it('reports no deletion when the session had expired', async () => {
+  refuseNextRequest('delete', '/account', 401, 'unauthorized');
+  await typeConfirmation('DELETE');
+
+  await pressButton('Delete my account');
+
+  expect(await screen.findByText('Sign in to continue')).toBeVisible();
+  expect(screen.queryByText('Your account has been deleted')).not.toBeOnTheScreen();
+});
+
+it('is disabled with a reason while offline', async () => {
+  disconnectNetwork();
+
+  await typeConfirmation('DELETE');
+
+  expect(await screen.findByText('Deleting your account needs a connection.')).toBeVisible();
+  expect(getDeleteButton()).toBeDisabled();
+});

@@ -1,7 +1,8 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import '@/i18n';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 
 import {resetSeededData} from '../../dev/inMemoryApi/seededData';
 import {apiServer} from '../../dev/inMemoryApi/server';
@@ -19,5 +20,8 @@ beforeEach(async () => {
   trackAppStateListeners();
   await AsyncStorage.clear();
 });
+
+// The automatic cleanup yields first, which lets a timer update the app outside act().
+afterEach(() => cleanupAsync());
 
 afterAll(() => apiServer.close());

@@ -55,7 +55,11 @@ class OutboxMessage(Base):
     __tablename__ = "outbox_messages"
     __table_args__ = (
         Index(
-            None, "channel", "next_attempt_at", postgresql_where=text("next_attempt_at IS NOT NULL")
+            None,
+            "channel",
+            "is_bulk",
+            "next_attempt_at",
+            postgresql_where=text("next_attempt_at IS NOT NULL"),
         ),
     )
 
@@ -72,6 +76,8 @@ class OutboxMessage(Base):
     title: Mapped[str] = mapped_column(server_default="")
     body: Mapped[str]
     push_data: Mapped[dict[str, Any]] = mapped_column(JSONB, server_default="{}")
+    # Bulk messages are sent after every other due message of their channel.
+    is_bulk: Mapped[bool] = mapped_column(server_default="false")
     attempt_count: Mapped[int] = mapped_column(server_default="0")
     # Null once the message is sent or its last attempt has failed.
     next_attempt_at: Mapped[Timestamp | None]

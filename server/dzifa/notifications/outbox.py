@@ -39,7 +39,7 @@ def build_claim_statement(channel: Channel, limit: int) -> ReturningUpdate[Outbo
     due_messages = (
         select(OutboxMessage.id)
         .where(OutboxMessage.channel == channel, OutboxMessage.next_attempt_at <= func.now())
-        .order_by(OutboxMessage.next_attempt_at)
+        .order_by(OutboxMessage.is_bulk, OutboxMessage.next_attempt_at)
         .limit(limit)
         .with_for_update(skip_locked=True)
         .cte()

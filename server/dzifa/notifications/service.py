@@ -26,6 +26,13 @@ from dzifa.senders.gsm7 import fit_sms_segment
 MAX_TITLE_LENGTH = 100
 MAX_BODY_LENGTH = 300
 
+# One import can create a notification of these kinds for every customer.
+BULK_KINDS = (
+    NotificationKind.BACK_IN_STOCK,
+    NotificationKind.PRICE_DROP,
+    NotificationKind.FAVOURITES_UPDATED,
+)
+
 NEWEST_FIRST = Keyset(
     (Notification.created_at, Notification.id), TIMESTAMP_CURSOR, is_descending=True
 )
@@ -81,6 +88,7 @@ def enqueue_push(session: AsyncSession, *, push_token: str, notification: Notifi
             title=notification.title,
             body=notification.body,
             push_data=fields.model_dump(mode="json", exclude={"title", "body"}),
+            is_bulk=notification.kind in BULK_KINDS,
         )
     )
 

@@ -1,12 +1,15 @@
 """Staff sign-in and sessions, shared by the staff API and the console."""
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.config import Settings
-from dzifa.errors import UnauthorizedError
+from dzifa.errors import RateLimitedError, UnauthorizedError
 from dzifa.security import lockouts
 from dzifa.security.hashing import hash_secret, verify_secret
 from dzifa.security.tokens import decode_token, encode_token
@@ -15,6 +18,27 @@ from dzifa.staff.errors import InvalidCredentialsError
 from dzifa.staff.models import StaffMember, StaffSession
 
 SESSION_LIFETIME = timedelta(hours=12)
+PASSWORD_CHECK_QUEUE_TIMEOUT_SECONDS = 10
+
+password_check_lock = asyncio.Lock()
+
+
+@asynccontextmanager
+async def serialize_password_checks() -> AsyncIterator[None]:
+    """Run one check at a time in this process. Raises RateLimitedError after a long wait.
+
+    Any guest can start a check, and each occupies a core, a thread and a write connection. A
+    queued check occupies none, because a session takes its connection at its first statement.
+    """
+    try:
+        async with asyncio.timeout(PASSWORD_CHECK_QUEUE_TIMEOUT_SECONDS):
+            await password_check_lock.acquire()
+    except TimeoutError:
+        raise RateLimitedError(PASSWORD_CHECK_QUEUE_TIMEOUT_SECONDS) from None
+    try:
+        yield
+    finally:
+        password_check_lock.release()
 
 
 async def find_by_credentials(
@@ -31,8 +55,9 @@ async def find_by_credentials(
 async def sign_in(session: AsyncSession, settings: Settings, *, email: str, password: str) -> str:
     """Return a session token. Raises InvalidCredentialsError or RateLimitedError."""
     identifier = service.get_lockout_identifier(email)
-    await lockouts.begin_attempt(session, identifier=identifier)
-    member = await find_by_credentials(session, email=email, password=password)
+    async with serialize_password_checks():
+        await lockouts.begin_attempt(session, identifier=identifier)
+        member = await find_by_credentials(session, email=email, password=password)
     if member is None:
         await lockouts.commit_failure(session, identifier=identifier)
         raise InvalidCredentialsError

@@ -88,4 +88,6 @@ FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION reject_direct_stat
 def upgrade() -> None:
     op.execute(SEARCH_FUNCTIONS)
     op.execute(PRODUCT_TRIGGERS)
+    # Runs set_search_vector for the existing products.
+    op.execute("UPDATE products SET name = name")
     op.execute(ORDER_TRIGGERS)

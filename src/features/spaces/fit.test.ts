@@ -20,6 +20,12 @@ it.each([
   expect(formatFit(fit, HALL_CORNER.name)).toBe(expected);
 });
 
+it('keeps interpolation syntax in a space name as text', () => {
+  expect(formatFit({status: 'fits', spareCm: 12}, '$t(shop.total)')).toBe(
+    'Fits $t(shop.total), 12 cm to spare',
+  );
+});
+
 it('ignores the axes that the space does not limit', () => {
   const product = {width_cm: 78, depth_cm: 500, height_cm: null};
   const space = {width_cm: 90, depth_cm: null, height_cm: null};

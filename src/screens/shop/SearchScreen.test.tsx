@@ -123,6 +123,15 @@ it('labels partial matches', async () => {
   expect(await screen.findByText('Closest matches')).toBeVisible();
 });
 
+it('names the corrected query of partial matches', async () => {
+  stubProductPage({items: [rattanMirror], corrected_query: 'rattan sofa', is_partial_match: true});
+  await renderSearch();
+
+  await typeSearchText('ratan sofa');
+
+  expect(await screen.findByText('Closest matches for “rattan sofa”')).toBeVisible();
+});
+
 it('sorts by relevance by default', async () => {
   await renderSearch();
 
@@ -143,15 +152,25 @@ it('requests the selected sort', async () => {
   await waitFor(() => expect(requests[0]?.url).toMatch(/\?q=rattan&sort=price_asc$/));
 });
 
-it('shows cached matches while a response is slow', async () => {
-  await renderLoadedSearch();
-  suspendResponses('/products');
-  await typeSearchText('fringe');
-  await advanceTime(300);
+describe('after 2 s without a response', () => {
+  beforeEach(async () => {
+    await renderLoadedSearch();
+    suspendResponses('/products');
+    await typeSearchText('fringe');
+    await advanceTime(300);
+    await advanceTime(2000);
+  });
 
-  await advanceTime(2000);
+  it('shows the cached matches', () => {
+    expect(getTexts(/ Mirror$/)).toEqual(['Fringe Mirror']);
+  });
 
-  expect(screen.getByText('Fringe Mirror')).toBeVisible();
+  it('shows the cached matches of the next search at once', async () => {
+    await typeSearchText('rattan');
+    await advanceTime(300);
+
+    expect(screen.getByText('Rattan Mirror')).toBeVisible();
+  });
 });
 
 describe('offline', () => {

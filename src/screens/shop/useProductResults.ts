@@ -33,17 +33,21 @@ function buildServerResults(data: {pages: ProductPage[]}): ProductResults {
   };
 }
 
-function useIsResponseSlow(args: ProductListArgs, isFetching: boolean): boolean {
-  const [slowArgs, setSlowArgs] = useState<ProductListArgs>();
+/** Reports whether `isFetching` has been true for SLOW_RESPONSE_MS, across keystrokes too. */
+function useIsResponseSlow(isFetching: boolean): boolean {
+  const [isSlow, setIsSlow] = useState(false);
 
   useEffect(() => {
     if (isFetching) {
-      const timer = setTimeout(() => setSlowArgs(args), SLOW_RESPONSE_MS);
-      return () => clearTimeout(timer);
+      const timer = setTimeout(() => setIsSlow(true), SLOW_RESPONSE_MS);
+      return () => {
+        clearTimeout(timer);
+        setIsSlow(false);
+      };
     }
-  }, [args, isFetching]);
+  }, [isFetching]);
 
-  return isFetching && slowArgs === args;
+  return isSlow;
 }
 
 function useLocalProducts(args: ProductListArgs, {skip}: {skip: boolean}): Product[] {
@@ -65,7 +69,7 @@ function useLocalProducts(args: ProductListArgs, {skip}: {skip: boolean}): Produ
 export function useProductResults(args: ProductListArgs) {
   const query = useListProductPagesInfiniteQuery(args);
   const isOffline = useAppSelector(selectIsOffline) || hasErrorCode(query.error, 'unreachable');
-  const isSlow = useIsResponseSlow(args, query.isFetching);
+  const isSlow = useIsResponseSlow(query.isFetching);
   const localProducts = useLocalProducts(args, {
     skip: query.currentData !== undefined || !(isOffline || isSlow),
   });

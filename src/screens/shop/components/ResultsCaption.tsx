@@ -1,3 +1,4 @@
+import type {TFunction} from 'i18next';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -10,26 +11,33 @@ export function hasCaption({correctedQuery, isPartialMatch, isLocal}: ProductRes
   return Boolean(correctedQuery || isPartialMatch || isLocal);
 }
 
+function getTitle(
+  {correctedQuery, isPartialMatch}: ProductResults,
+  t: TFunction,
+): string | undefined {
+  if (correctedQuery) {
+    const key = isPartialMatch ? 'shop.correctedPartialMatchTitle' : 'shop.correctedQueryTitle';
+    return t(key, {searchText: correctedQuery});
+  }
+  return isPartialMatch ? t('shop.partialMatchTitle') : undefined;
+}
+
 /** Says how the results differ from what the shopper asked for. */
 export function ResultsCaption({results}: {results: ProductResults}) {
   const {t} = useTranslation();
-  const {correctedQuery, isPartialMatch, isLocal} = results;
-  const correction = correctedQuery
-    ? t('shop.correctedQuery', {searchText: correctedQuery})
-    : undefined;
-  useAnnouncement(correction);
+  const title = getTitle(results, t);
+  useAnnouncement(title);
   return (
-    <View className="gap-1">
-      {correction ? <AppText variant="strong">{correction}</AppText> : null}
-      {isPartialMatch && (
-        <View>
-          <AppText role="heading" variant="strong">
-            {t('shop.partialMatchTitle')}
-          </AppText>
-          <AppText variant="supporting">{t('shop.partialMatchHelp')}</AppText>
-        </View>
+    <View className="gap-0.5">
+      {title ? (
+        <AppText role="heading" variant="strong">
+          {title}
+        </AppText>
+      ) : null}
+      {results.isPartialMatch && (
+        <AppText variant="supporting">{t('shop.partialMatchHelp')}</AppText>
       )}
-      {isLocal && <AppText variant="supporting">{t('shop.cachedResults')}</AppText>}
+      {results.isLocal && <AppText variant="supporting">{t('shop.cachedResults')}</AppText>}
     </View>
   );
 }

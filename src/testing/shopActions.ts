@@ -38,11 +38,6 @@ export async function renderProductDetail(product: Product) {
   return app;
 }
 
-/** Leaves every later GET of `path` without a response. */
-export function suspendResponses(path: string): void {
-  apiServer.use(http.get(getRouteUrl(path), () => new Promise<never>(() => {})));
-}
-
 export function stubProductPage(fields: Partial<ProductPage>): void {
   apiServer.use(
     http.get(getRouteUrl('/products'), () => HttpResponse.json(buildProductPage(fields))),

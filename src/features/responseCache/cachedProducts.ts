@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 
-import type {Bundle, Product, ProductPage} from '@/services/generatedApi';
+import type {Bundle, DesignRequest, Product, ProductPage} from '@/services/generatedApi';
 import {flattenPages} from '@/services/pagination';
 
 import type {CacheEntry} from './createResponseCacheSlice';
@@ -12,6 +12,8 @@ function extractProducts({endpointName, value}: CacheEntry): Product[] {
       return [value as Product];
     case 'getBundle':
       return (value as Bundle).items.map(item => item.product);
+    case 'listDesignRequests':
+      return (value as DesignRequest[]).flatMap(({items}) => items.map(item => item.product));
     case 'listProducts':
       return (value as ProductPage).items;
     case 'listProductPages':

@@ -3,6 +3,7 @@ import {Image} from 'expo-image';
 
 import {upsertSpace} from '@/features/spaces/spacesSlice';
 import type {Product} from '@/services/generatedApi';
+import {holdRequests} from '@/testing/holdRequests';
 import {pressButton} from '@/testing/renderApp';
 import {
   addSpace,
@@ -10,7 +11,6 @@ import {
   renderProductDetail,
   renderProductList,
   selectChip,
-  suspendResponses,
 } from '@/testing/shopActions';
 
 import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
@@ -38,7 +38,7 @@ it.each([
 });
 
 it('draws from list data before the detail response arrives', async () => {
-  suspendResponses('/products/:id');
+  holdRequests('/products/:id');
   await renderProductList();
 
   await pressButton(/^Rattan Mirror/);

@@ -3,12 +3,12 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {setOffline} from '@/features/connectivity/connectivitySlice';
 import {catalogApi} from '@/services/catalogApi';
 import type {AppStore} from '@/store';
+import {holdRequests} from '@/testing/holdRequests';
 import {
   getTexts,
   renderSearch,
   selectChip,
   stubProductPage,
-  suspendResponses,
   typeSearchText,
 } from '@/testing/shopActions';
 
@@ -77,7 +77,7 @@ it('keeps the previous results, without a skeleton, while the next search loads'
   await renderSearch();
   await typeSearchText('ratt');
   await screen.findByText('Rattan Mirror');
-  suspendResponses('/products');
+  holdRequests('/products');
 
   await typeSearchText('rattan');
 
@@ -155,7 +155,7 @@ it('requests the selected sort', async () => {
 describe('after 2 s without a response', () => {
   beforeEach(async () => {
     await renderLoadedSearch();
-    suspendResponses('/products');
+    holdRequests('/products');
     await typeSearchText('fringe');
     await advanceTime(300);
     await advanceTime(2000);
@@ -192,7 +192,7 @@ describe('offline', () => {
 
   it('does not wait for the request to time out', async () => {
     const {store} = await renderLoadedSearch();
-    suspendResponses('/*');
+    holdRequests('/*');
     await act(async () => store.dispatch(setOffline(true)));
 
     await typeSearchText('fringe');

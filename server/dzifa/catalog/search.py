@@ -7,12 +7,15 @@ fills `products.search_vector`, so that queries and products are normalised by t
 from dataclasses import dataclass
 from typing import Any, Literal
 
-from sqlalchemy import ColumnElement, ScalarSelect, func, select, text
+from sqlalchemy import ColumnElement, ScalarSelect, case, func, select, text
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dzifa.catalog.models import Product
 
 SearchText = str | ColumnElement[str]
+
+# Less than the difference in ts_rank() between a match in the name and one in the tags.
+PHRASE_WEIGHT = 0.1
 
 # The vocabulary may lag and holds no prefixes, so a word that it lacks is counted in products.
 TERMS_STATEMENT = text("""
@@ -58,13 +61,8 @@ def build_relevance_ordering(search_text: SearchText) -> list[ColumnElement[Any]
     """Order products that all have every word of `search_text`, most relevant first."""
     rank = func.ts_rank(Product.search_vector, select_tsquery(search_text, "|"))
     has_phrase = match_tsquery(select_tsquery(search_text, "<->"))
-    return [
-        has_phrase.desc(),
-        rank.desc(),
-        func.length(Product.name),
-        Product.created_at.desc(),
-        Product.id.desc(),
-    ]
+    score = rank + case((has_phrase, PHRASE_WEIGHT), else_=0)
+    return [score.desc(), func.length(Product.name), Product.created_at.desc(), Product.id.desc()]
 
 
 async def parse_search_terms(connection: AsyncConnection, search_text: str) -> list[SearchTerm]:

@@ -97,6 +97,13 @@ async def test_name_match_ranks_above_tag_match(create_product, list_product_nam
     assert (await list_product_names(q="hallway"))[0] == "Long Hallway Runner"
 
 
+async def test_name_match_ranks_above_phrase_in_tags(create_product, list_product_names):
+    await create_product(name="Teak Salad Bowl")
+    await create_product(name="Spoon", tags=["teak", "bowl"])
+
+    assert await list_product_names(q="teak bowl") == ["Teak Salad Bowl", "Spoon"]
+
+
 @pytest.mark.parametrize(
     ("search_text", "expected_names"),
     [

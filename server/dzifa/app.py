@@ -8,10 +8,14 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from dzifa.api import create_api
 from dzifa.config import Settings, load_settings
+from dzifa.console.router import router as console_router
 from dzifa.database import Database
 from dzifa.logs import configure_logging
 from dzifa.media.static_files import ImmutableStaticFiles
 from dzifa.media.urls import MEDIA_URL_PREFIX
+from dzifa.pages.routing import configure_pages
+from dzifa.public_pages.account_deletion import router as account_deletion_page_router
+from dzifa.public_pages.privacy import router as privacy_page_router
 from dzifa.pubsub import Listener
 from dzifa.scheduler import run_scheduler
 from dzifa.senders.interfaces import Senders
@@ -45,6 +49,10 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
 
     settings.media_root.mkdir(parents=True, exist_ok=True)
     app.mount(MEDIA_URL_PREFIX, ImmutableStaticFiles(directory=settings.media_root))
+
+    configure_pages(app)
+    for page_router in (console_router, privacy_page_router, account_deletion_page_router):
+        app.include_router(page_router)
 
     app.add_middleware(ETagMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)

@@ -5,6 +5,7 @@ pytest_plugins = [
     "tests.fixtures.design_requests",
     "tests.fixtures.notifications",
     "tests.fixtures.orders",
+    "tests.fixtures.pages",
     "tests.fixtures.sockets",
     "tests.fixtures.staff",
 ]

@@ -30,7 +30,9 @@ def build_overdue_condition() -> ColumnElement[bool]:
     return and_(Order.status == OrderStatus.READY_FOR_COLLECTION, Order.collect_by < today)
 
 
-async def list_orders(session: AsyncSession, *, query: StaffOrderQuery) -> Page[Order]:
+async def list_orders(
+    session: AsyncSession, *, query: StaffOrderQuery, is_newest_first: bool = False
+) -> Page[Order]:
     statement = select_orders()
     if query.showroom_id:
         statement = statement.where(Order.showroom_id == query.showroom_id)
@@ -41,7 +43,7 @@ async def list_orders(session: AsyncSession, *, query: StaffOrderQuery) -> Page[
     if query.q:
         statement = statement.where(build_lookup_condition(query.q))
     # The last four digits repeat every day, and a lookup is nearly always for a recent order.
-    keyset = NEWEST_FIRST if query.q else OLDEST_FIRST
+    keyset = NEWEST_FIRST if query.q or is_newest_first else OLDEST_FIRST
     return await fetch_page(session, statement, keyset=keyset, query=query)
 
 

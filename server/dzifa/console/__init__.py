@@ -1,0 +1,1 @@
+"""The staff web pages under /console."""

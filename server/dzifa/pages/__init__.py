@@ -1,0 +1,1 @@
+"""Plumbing, templates and static files shared by the console and the public pages."""

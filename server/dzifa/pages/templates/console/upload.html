@@ -1,0 +1,2 @@
+{% from "macros/media.html" import media_item %}
+{{ media_item(field_name, media.url, media.kind) }}

@@ -1,0 +1,1 @@
+"""The web pages that the app stores require: privacy and account deletion."""

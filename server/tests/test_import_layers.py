@@ -8,8 +8,8 @@ SERVER_DIRECTORY = Path(__file__).parent.parent
 LAYERS = [
     {"__main__"},
     {"app", "cli"},
-    {"api", "console", "scheduler"},
-    {"account_deletion", "cleanup", "favourites", "inventory"},
+    {"api", "console", "public_pages", "scheduler"},
+    {"account_deletion", "cleanup", "favourites", "inventory", "pages"},
     {"design_requests", "inspiration", "orders"},
     {"catalog", "notifications"},
     {"media"},

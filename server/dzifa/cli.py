@@ -12,9 +12,13 @@ from dzifa.config import load_settings
 from dzifa.errors import ApiError, ConfigurationError
 from dzifa.inventory.commands import commands as inventory_commands
 from dzifa.migrations.runner import check_schema_version, upgrade_database
+from dzifa.notifications.sockets import MAX_CLIENT_MESSAGE_BYTES
 from dzifa.senders.interfaces import SendError
 from dzifa.senders.sms import HttpSmsSender
 from dzifa.staff.commands import commands as staff_commands
+
+# Without a timeout, one stalled upload would block a restart indefinitely.
+SHUTDOWN_TIMEOUT_SECONDS = 15
 
 # Typer's own tracebacks print local variables, which include the settings.
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
@@ -38,7 +42,15 @@ def run_server(
     """Run the production server."""
     check_schema_version(load_settings().database_url.get_secret_value())
     uvicorn.run(
-        "dzifa.app:create_production_app", factory=True, host=host, port=port, workers=workers
+        "dzifa.app:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        ws_max_size=MAX_CLIENT_MESSAGE_BYTES,
+        # Messages are a few hundred bytes, and each socket would keep its own zlib buffers.
+        ws_per_message_deflate=False,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
     )
 
 

@@ -17,6 +17,8 @@ from dzifa.pubsub import Listener, SubscriptionStart
 from dzifa.senders.push import get_push_topic
 
 CREDENTIALS_TIMEOUT_SECONDS = 10
+# A client sends only its credentials. uvicorn would buffer 16 MB for any guest by default.
+MAX_CLIENT_MESSAGE_BYTES = 4096
 
 
 class CloseCode(IntEnum):

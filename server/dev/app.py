@@ -11,6 +11,7 @@ from dev.senders import FakeSenders
 from dev.settings import build_relaxed_settings
 from dzifa.app import create_app
 from dzifa.config import Settings
+from dzifa.logs import configure_logging
 from dzifa.senders.push import SocketPushSender
 
 DEFAULT_MEDIA_ROOT = Path(__file__).parent / ".media"
@@ -22,6 +23,7 @@ def load_dev_settings() -> Settings:
 
 
 def create_dev_app() -> FastAPI:
+    configure_logging()
     settings = load_dev_settings()
     # Push needs no outside service, so it also reaches the app in development.
     senders = FakeSenders(push_delegate=SocketPushSender(settings))

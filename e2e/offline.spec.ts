@@ -10,6 +10,12 @@ test('what a customer has seen opens after an offline restart', async ({shopper,
     await expect(shopper.getButton('Add bundle to cart')).toBeVisible();
   }
 
+  async function openAlbum() {
+    await shopper.openTab('Inspire');
+    await shopper.getText('Sunlit Living Room').click();
+    await expect(shopper.getButton('Show Labadi Linen Sofa')).toBeVisible();
+  }
+
   async function expectUnderBanner(text: string | RegExp) {
     await expect(shopper.getText(text).first()).toBeVisible();
     await expect(shopper.getText(BANNER_TEXT)).toBeVisible();
@@ -20,6 +26,7 @@ test('what a customer has seen opens after an offline restart', async ({shopper,
   await shopper.getButton('Continue shopping').click();
   await shopper.addProduct('Rattan Mirror');
   await openBundle();
+  await openAlbum();
 
   await page.route(`${API_URL}/**`, route => route.abort());
   await page.routeWebSocket('**/events', socket => socket.close());
@@ -27,14 +34,24 @@ test('what a customer has seen opens after an offline restart', async ({shopper,
 
   await test.step('Shop', () => expectUnderBanner('New arrivals'));
 
+  await test.step('a new search', async () => {
+    await shopper.searchProducts('ratt');
+    await expectUnderBanner('Rattan Mirror');
+  });
+
   await test.step('a product', async () => {
-    await shopper.openProduct('Rattan Mirror');
+    await shopper.getText('Rattan Mirror').click();
     await expectUnderBanner('Confirm dimensions before ordering.');
   });
 
   await test.step('a bundle', async () => {
     await openBundle();
     await expectUnderBanner('Labadi Living Room');
+  });
+
+  await test.step('an album', async () => {
+    await openAlbum();
+    await expectUnderBanner('In this photo');
   });
 
   await test.step('the cart', async () => {

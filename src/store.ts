@@ -9,6 +9,7 @@ import {createReconnectMiddleware} from '@/features/connectivity/createReconnect
 import {designRequestDraftReducer} from '@/features/designRequestDraft/designRequestDraftSlice';
 import {idempotencyReducer} from '@/features/idempotency/idempotencySlice';
 import {installationReducer} from '@/features/installation/installationSlice';
+import {createOrderRefreshMiddleware} from '@/features/orders/createOrderRefreshMiddleware';
 import {ordersReducer, selectStoredOrders} from '@/features/orders/ordersSlice';
 import {recentSearchesReducer} from '@/features/recentSearches/recentSearchesSlice';
 import {createResponseCacheMiddleware} from '@/features/responseCache/createResponseCacheMiddleware';
@@ -60,6 +61,7 @@ export function createStore(deviceServices: DeviceServices) {
       })
         .prepend(
           createSessionMiddleware(),
+          createOrderRefreshMiddleware(),
           createReconnectMiddleware(),
           createResponseCacheMiddleware(),
         )

@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
 import type {Order} from '@/services/generatedApi';
@@ -6,7 +7,12 @@ import type {AppStore} from '@/store';
 import {startStore} from '@/testing/startStore';
 
 import {buildProduct, SEED_TIMESTAMP} from '../../../dev/inMemoryApi/catalog';
-import {buildOrder, buildOrderLine, orderData} from '../../../dev/inMemoryApi/orders';
+import {
+  buildOrder,
+  buildOrderLine,
+  changeOrderStatus,
+  orderData,
+} from '../../../dev/inMemoryApi/orders';
 import {MAX_STORED_JSON_LENGTH} from '../persistence/sizeLimit';
 import {selectOrderList, selectStoredOrder, selectStoredOrders} from './ordersSlice';
 
@@ -20,7 +26,7 @@ beforeEach(async () => {
 
 async function receiveOrder(order: Order) {
   orderData.orders = [order];
-  await store.dispatch(getOrder.initiate({orderId: order.id}));
+  await store.dispatch(getOrder.initiate({orderId: order.id}, {subscribe: false}));
 }
 
 async function receiveAllPages(orders: Order[]) {
@@ -104,4 +110,16 @@ it('removes an order after not_found', async () => {
   await store.dispatch(getOrder.initiate({orderId: order.id}));
 
   expect(selectStoredOrders(store.getState())).toEqual([]);
+});
+
+it('refreshes an open order on a live update, although no screen shows it', async () => {
+  const order = buildOrder({status: 'confirmed'});
+  await receiveOrder(order);
+  changeOrderStatus(order, 'ready_for_collection');
+
+  store.dispatch(ordersApi.util.invalidateTags(['Order']));
+
+  await waitFor(() =>
+    expect(selectStoredOrder(store.getState(), order.id)?.status).toBe('ready_for_collection'),
+  );
 });

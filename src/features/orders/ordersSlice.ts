@@ -20,7 +20,7 @@ const schema = z.object({items: z.array(orderSchema)});
 
 /** The newest known copy of each order, whichever route returned it. The latest order is first. */
 type OrdersState = {items: Order[]};
-type OrdersRootState = {orders: OrdersState};
+export type OrdersRootState = {orders: OrdersState};
 
 const initialState: OrdersState = {items: []};
 

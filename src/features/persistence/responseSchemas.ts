@@ -2,6 +2,7 @@
 // response that an older release stored in another shape is discarded and never reaches a screen.
 import * as z from 'zod/mini';
 
+import {DESIGN_STYLES} from '@/features/designRequests/designRequestSchema';
 import type * as Api from '@/services/generatedApi';
 
 const nullableString = z.nullable(z.string());
@@ -182,15 +183,7 @@ export const designRequestSchema = z.object({
   profile_id: z.string(),
   room_type: z.string(),
   room_size: z.string(),
-  style: z.enum([
-    'modern',
-    'minimalist',
-    'African contemporary',
-    'boho',
-    'classic',
-    'Scandinavian',
-    'other',
-  ]),
+  style: z.enum(DESIGN_STYLES),
   budget_pesewas: z.number(),
   notes: z.string(),
   contact_time: z.string(),

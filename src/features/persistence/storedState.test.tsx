@@ -5,10 +5,10 @@ import {screen} from '@testing-library/react-native';
 
 import {selectIsSignedIn} from '@/features/session/sessionSlice';
 import {createStore} from '@/store';
-import {holdRequests} from '@/testing/holdRequests';
 import {renderApp} from '@/testing/renderApp';
 import {startStore} from '@/testing/startStore';
 
+import {suspendNextRequest} from '../../../dev/inMemoryApi/server';
 import {createStandInServices} from '../../../dev/standInServices';
 
 type SliceState = Record<string, unknown>;
@@ -125,7 +125,9 @@ it('loads the cart at the launch after a failed read', async () => {
 
 describe('Shop', () => {
   it('shows the stored products before any response', async () => {
-    holdRequests('/*');
+    for (const path of ['/categories', '/bundles', '/products']) {
+      suspendNextRequest('get', path);
+    }
 
     await renderApp();
 

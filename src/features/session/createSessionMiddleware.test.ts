@@ -5,13 +5,16 @@ import {addCartLines} from '@/features/cart/addCartLines';
 import {selectCartLines} from '@/features/cart/cartSlice';
 import {ordersApi} from '@/services/ordersApi';
 import type {AppStore} from '@/store';
-import {holdRequests} from '@/testing/holdRequests';
 import {startStore} from '@/testing/startStore';
 
 import {SESSION_TOKEN} from '../../../dev/inMemoryApi/account';
 import {buildProduct} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, orderData} from '../../../dev/inMemoryApi/orders';
-import {refuseNextRequest} from '../../../dev/inMemoryApi/server';
+import {
+  recordRequests,
+  refuseNextRequest,
+  suspendNextRequest,
+} from '../../../dev/inMemoryApi/server';
 import {endSession, selectIsSignedIn, startSession} from './sessionSlice';
 
 const {cancelOrder, getProfile, listOrderPages} = ordersApi.endpoints;
@@ -53,12 +56,15 @@ it('erases the customer from memory and storage when the session ends', async ()
 });
 
 it('discards the responses that were in flight when the session ended', async () => {
-  const {heldRequests, releaseRequests} = holdRequests('/*');
+  const resumeQuery = suspendNextRequest('get', '/orders');
+  const resumeMutation = suspendNextRequest('post', '/orders/:id/cancel');
+  const requests = recordRequests('post', '/orders/:id/cancel');
   const results = sendCustomerRequests();
-  await waitFor(() => expect(heldRequests).toHaveLength(3));
+  await waitFor(() => expect(requests).toHaveLength(1));
 
   store.dispatch(endSession());
-  releaseRequests();
+  resumeQuery();
+  resumeMutation();
   await results;
 
   expect(await serializeStateAndStorage()).not.toMatch(CUSTOMER_DATA_PATTERN);
@@ -90,13 +96,14 @@ it('gives the 401 to the caller of a mutation', async () => {
 
 it('keeps a new session after a late 401 for the previous token', async () => {
   refuseNextRequest('get', '/profile', 401, 'unauthorized');
-  const {heldRequests, releaseRequests} = holdRequests('/profile');
+  const resumeRequest = suspendNextRequest('get', '/profile');
+  const requests = recordRequests('get', '/profile');
   const result = store.dispatch(getProfile.initiate());
-  await waitFor(() => expect(heldRequests).toHaveLength(1));
+  await waitFor(() => expect(requests).toHaveLength(1));
   store.dispatch(endSession());
   store.dispatch(startSession({token: 'second-token'}));
 
-  releaseRequests();
+  resumeRequest();
   await result;
 
   expect(selectIsSignedIn(store.getState())).toBe(true);

@@ -59,6 +59,7 @@ export const orders = {
     readyHelp: 'Show this code at the showroom desk.',
     notReady: '{{status}}, not ready yet',
     notReadyHelp: 'Please wait for our SMS before you set off.',
+    notReadyOfflineHelp: 'This may have changed. If our SMS says it’s ready, use this code.',
     overdue: 'Ready, but overdue',
     amountDue: 'Amount due',
     collectBy: 'Collect by',

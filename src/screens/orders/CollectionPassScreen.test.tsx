@@ -7,6 +7,7 @@ import {pressButton, renderApp} from '@/testing/renderApp';
 
 import {SHOWROOM} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, orderData} from '../../../dev/inMemoryApi/orders';
+import {disconnectNetwork} from '../../../dev/inMemoryApi/server';
 
 const readyOrder = buildOrder({
   status: 'ready_for_collection',
@@ -18,12 +19,13 @@ const readyOrder = buildOrder({
 
 async function renderPass(order: Order) {
   orderData.orders = [order];
-  await renderApp({
+  const app = await renderApp({
     tab: 'AccountTab',
     route: {name: 'CollectionPass', params: {orderId: order.id}},
     isSignedIn: true,
   });
   await screen.findByText(order.number, {exact: false});
+  return app;
 }
 
 it('labels the code digit by digit', async () => {
@@ -49,6 +51,17 @@ it('says that a confirmed order is not ready yet', async () => {
   await renderPass(buildOrder({status: 'confirmed'}));
 
   expect(screen.getByText('Confirmed, not ready yet')).toBeVisible();
+});
+
+it('says offline that the stored status may have changed', async () => {
+  const order = buildOrder({status: 'confirmed'});
+  const {closeApp} = await renderPass(order);
+  await closeApp();
+  disconnectNetwork();
+
+  await renderPass(order);
+
+  expect(await screen.findByText(/^This may have changed/)).toBeVisible();
 });
 
 it('warns about an overdue order', async () => {

@@ -4,7 +4,9 @@ import {View} from 'react-native';
 import {AppText} from '@/components/AppText';
 import {Icon} from '@/components/Icon';
 import type {StatusMessageProps} from '@/components/StatusMessage';
+import {selectIsOffline} from '@/features/connectivity/connectivitySlice';
 import {getCollectByDate} from '@/features/orders/orderStatus';
+import {useAppSelector} from '@/hooks/storeHooks';
 import type {Order} from '@/services/generatedApi';
 import {TINT_CLASSES} from '@/theme/tones';
 import {formatDate} from '@/utils/dates';
@@ -28,6 +30,7 @@ function StatusRow({icon, tone, title, help}: Required<StatusMessageProps>) {
 /** Tells the holder of an open order's pass whether the order can be collected now. */
 export function PassStatus({order}: {order: Order}) {
   const {t} = useTranslation();
+  const isOffline = useAppSelector(selectIsOffline);
   const collectByDate = getCollectByDate(order);
   const status = t(`orders.status.${order.status}`);
 
@@ -37,7 +40,7 @@ export function PassStatus({order}: {order: Order}) {
         icon="clock-outline"
         tone="warning"
         title={t('orders.pass.notReady', {status})}
-        help={t('orders.pass.notReadyHelp')}
+        help={t(isOffline ? 'orders.pass.notReadyOfflineHelp' : 'orders.pass.notReadyHelp')}
       />
     );
   }

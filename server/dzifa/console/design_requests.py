@@ -35,7 +35,7 @@ class StatusForm(PageForm):
 class ReplyForm(PageForm):
     messages_by_error_code: ClassVar = CONFLICT_MESSAGES
 
-    reply = MultilineField("Reply", render_kw={"rows": 7})
+    reply = MultilineField("Reply")
     items = ProductQuantitiesField("Designer picks")
 
     def describe_error(self, error: ApiError) -> dict[str, str]:
@@ -68,10 +68,11 @@ async def list_requests(
     cursor: str | None = None,
 ) -> Response:
     query = validate_input(StaffDesignRequestQuery, {"status": status, "cursor": cursor})
+    is_finished = status in (DesignRequestStatus.ANSWERED, DesignRequestStatus.CLOSED)
     return render_page(
         request,
         "console/design_request_queue.html",
-        page=await staff_service.list_requests(session, query=query),
+        page=await staff_service.list_requests(session, query=query, is_newest_first=is_finished),
         counts=await staff_service.count_requests(session),
         status=status,
     )

@@ -1,6 +1,7 @@
 """The design request queue, and replies."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -20,12 +21,13 @@ OLDEST_FIRST = Keyset((DesignRequest.created_at, DesignRequest.id), TIMESTAMP_CU
 
 
 async def list_requests(
-    session: AsyncSession, *, query: schemas.StaffDesignRequestQuery
+    session: AsyncSession, *, query: schemas.StaffDesignRequestQuery, is_newest_first: bool = False
 ) -> Page[DesignRequest]:
     statement = select_requests()
     if query.status:
         statement = statement.where(DesignRequest.status == query.status)
-    return await fetch_page(session, statement, keyset=OLDEST_FIRST, query=query)
+    keyset = replace(OLDEST_FIRST, is_descending=is_newest_first)
+    return await fetch_page(session, statement, keyset=keyset, query=query)
 
 
 async def count_requests(session: AsyncSession) -> dict[DesignRequestStatus, int]:

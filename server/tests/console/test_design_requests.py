@@ -77,3 +77,13 @@ async def test_product_search_lists_only_active_products(clerk_browser, create_p
 
     assert "Rattan Mirror" in response.text
     assert "Rattan Chair" not in response.text
+
+
+async def test_closed_requests_list_newest_first(clerk_browser, post_design_request, execute_sql):
+    await post_design_request(room_type="Bedroom")
+    await post_design_request(room_type="Kitchen")
+    await execute_sql("UPDATE design_requests SET status = 'closed'")
+
+    html = (await clerk_browser.get("/console/design-requests?status=closed")).text
+
+    assert html.index("Kitchen") < html.index("Bedroom")

@@ -41,6 +41,7 @@ function initializePicker(picker) {
       const fragment = q.trim() ? await fetchHtml(`/console/product-search?${query}`) : '';
       if (q === searchInput.value) {
         results.replaceChildren(fragment);
+        results.querySelector('li, p')?.scrollIntoView({block: 'nearest'});
       }
     } catch (error) {
       errorText.textContent = error.message;

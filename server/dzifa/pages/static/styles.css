@@ -44,7 +44,9 @@ body {
   background: var(--canvas);
   color: var(--foreground);
   font:
-    0.9375rem/1.45 system-ui,
+    0.9375rem/1.45 -apple-system,
+    'Segoe UI',
+    Roboto,
     sans-serif;
   overflow-wrap: anywhere;
 }
@@ -112,6 +114,7 @@ textarea {
 }
 textarea {
   min-height: 104px;
+  field-sizing: content;
   resize: vertical;
 }
 [type='checkbox'],
@@ -122,12 +125,16 @@ textarea {
   accent-color: var(--accent);
 }
 [aria-invalid] {
+  --focus: var(--error);
   border: 2px solid var(--error);
 }
 :focus-visible,
 .file-button:has(:focus-visible) {
   outline: 2px solid var(--focus, var(--accent-text));
   outline-offset: 2px;
+}
+:is(input, select, textarea):focus-visible {
+  outline-offset: 0;
 }
 summary {
   padding: 11px 0;
@@ -183,7 +190,7 @@ div:empty {
   align-items: start;
 }
 .field-grid {
-  grid-template-columns: repeat(auto-fit, minmax(160px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
   gap: 16px 12px;
 }
 .field-grid.dimensions {
@@ -439,7 +446,7 @@ th {
   justify-content: space-between;
   gap: 12px;
   padding: 10px 12px 10px 20px;
-  border: var(--border);
+  border: 1px solid var(--accent-text);
   border-radius: 28px;
   background: var(--surface);
   box-shadow: 0 6px 24px #0f172a26;
@@ -481,7 +488,7 @@ a.row:hover .row-text strong {
 }
 .row-text {
   display: grid;
-  flex: 1 1 120px;
+  flex: 1 1 96px;
   gap: 2px;
 }
 .row-end {
@@ -668,6 +675,10 @@ a.row:hover .row-text strong {
 }
 
 @media (min-width: 800px) {
+  .sticky {
+    position: sticky;
+    top: 16px;
+  }
   .columns {
     grid-template-columns: 3fr 2fr;
   }

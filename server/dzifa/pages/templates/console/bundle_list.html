@@ -9,7 +9,7 @@
   <li>
     <a class="row" href="/console/bundles/{{ bundle.id }}">
       {{ ui.thumbnail(bundle.thumbnail_url) }}
-      {{ ui.summary(bundle.title, bundle.room_type ~ " · " ~ bundle.item_count | count_of("product")) }}
+      {{ ui.summary(bundle.title, bundle.room_type, bundle.item_count | count_of("product")) }}
       <span class="row-end">
         <strong class="price">{{ bundle.total_pesewas | cedis }}</strong>
         {% if not bundle.active %}{{ ui.badge("inactive") }}{% endif %}

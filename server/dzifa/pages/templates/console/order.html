@@ -62,7 +62,7 @@
         {% for line in order.lines %}
         <li class="row">
           {{ ui.thumbnail(line.product.thumbnail_url) }}
-          {{ ui.summary(line.qty ~ " × " ~ line.name_snapshot, line.product.sku ~ " · " ~ line.unit_price_pesewas | cedis) }}
+          {{ ui.summary(line.qty ~ " × " ~ line.name_snapshot, line.product.sku, line.unit_price_pesewas | cedis ~ " each") }}
           <strong class="price">{{ (line.qty * line.unit_price_pesewas) | cedis }}</strong>
         </li>
         {% endfor %}

@@ -10,7 +10,7 @@
 {% block editor %}
 {% call forms.edit_form(form, "Save photo") %}
 <div class="columns">
-  <div class="card stack">
+  <div class="card stack sticky">
     <p class="notice accent" role="status" data-instruction></p>
     <div class="tagged-photo">
       <img src="{{ photo.url }}" alt="The photo to tag">

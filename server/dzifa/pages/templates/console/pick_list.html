@@ -27,7 +27,7 @@
           <strong>{{ line.name_snapshot }}</strong><br>
           <small>
             {{ line.product.sku }}
-            {% for label, size in sizes.items() if size %} · {{ label }} {{ "%g" | format(size) }} cm{% endfor %}
+            {% for label, size in sizes.items() if size %} · <span class="nowrap">{{ label }} {{ "%g" | format(size) }} cm</span>{% endfor %}
           </small>
         </td>
       </tr>

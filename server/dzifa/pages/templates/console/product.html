@@ -2,13 +2,14 @@
 {% import "macros/forms.html" as forms with context %}
 {% import "macros/ui.html" as ui %}
 {% from "macros/media.html" import media_field %}
+{% block width %}{{ "medium" if not stock_level }}{% endblock %}
 {% block back_link %}{{ ui.back_link("Products", "/console/products") }}{% endblock %}
 {% block editor %}
 {% set product_url = "/console/products/" ~ (stock_level.product_id if stock_level else "new") %}
 {% if form.category_id.choices | length == 1 %}
 <p class="notice warning">A product needs a category. <a href="/console/categories/new">Add a category</a> first.</p>
 {% endif %}
-<div class="columns {{ 'sidebar-first' if stock_level }}">
+<div class="{{ 'columns sidebar-first' if stock_level }}">
   {% if stock_level %}
   {% call forms.post_form(product_url ~ "/stock", class="card stack") %}
     <h2>Stock</h2>

@@ -8,7 +8,7 @@
   {% for showroom in showrooms %}
   <li>
     <a class="row" href="/console/showrooms/{{ showroom.id }}">
-      {{ ui.summary(showroom.name, showroom.address_line ~ " · " ~ showroom.hours) }}
+      {{ ui.summary(showroom.name, showroom.address_line, showroom.hours) }}
       {% if not showroom.active %}{{ ui.badge("inactive") }}{% endif %}
     </a>
   </li>

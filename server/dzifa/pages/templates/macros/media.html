@@ -8,7 +8,7 @@
   {% else %}
   <img src="{{ url | thumbnail }}" alt="Uploaded picture">
   {% endif %}
-  <span class="badge accent main-label">Main photo</span>
+  <span class="badge accent main-label">Main</span>
   <button type="button" class="text-button" data-make-main>Make main</button>
   <button type="button" class="text-button error" data-remove>Remove</button>
 </li>

@@ -5,7 +5,8 @@
 {{ ui.thumbnail(product.thumbnail_url) }}
 <span class="row-text">
   <strong>{{ product.name }}</strong>
-  <small>{{ product.price_pesewas | cedis }} · {{ product.sku }}</small>
+  <small>{{ product.price_pesewas | cedis }}</small>
+  <small>{{ product.sku }}</small>
   {% if not product.available_qty %}{{ ui.badge(product.availability if product.active else "inactive") }}{% endif %}
 </span>
 {% endmacro %}

@@ -55,8 +55,9 @@
 {% endif %}
 {% endmacro %}
 
-{% macro summary(title, detail) %}
-<span class="row-text"><strong>{{ title }}</strong> <small>{{ detail }}</small></span>
+{# Each further argument is one line of detail. #}
+{% macro summary(title) %}
+<span class="row-text"><strong>{{ title }}</strong> {% for detail in varargs %}<small>{{ detail }}</small>{% endfor %}</span>
 {% endmacro %}
 
 {% macro empty_state(title, message, icon_name="tray") %}

@@ -3,6 +3,7 @@ import {http, HttpResponse} from 'msw';
 
 import {endSession} from '@/features/session/sessionSlice';
 import {pressButton, renderApp} from '@/testing/renderApp';
+import {fillFields, selectChip} from '@/testing/shopActions';
 
 import {buildDesignRequest, designRequestData} from '../../../dev/inMemoryApi/designRequests';
 import {getRouteUrl} from '../../../dev/inMemoryApi/responses';
@@ -21,16 +22,11 @@ async function renderForm({isSignedIn = true} = {}) {
   return app;
 }
 
-async function enterText(label: string, text: string) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
-}
-
 async function fillForm() {
-  fireEvent.press(screen.getByRole('radio', {name: 'Bedroom'}));
-  fireEvent.press(screen.getByRole('radio', {name: 'African contemporary'}));
-  await enterText('Room size', ' 3 × 4 m ');
-  await enterText('Budget in GHS', 'GH₵1,500.50');
+  await selectChip('Bedroom');
+  await selectChip('African contemporary');
+  await fillFields({'Room size': ' 3 × 4 m '});
+  await fillFields({'Budget in GHS': 'GH₵1,500.50'});
 }
 
 async function sendForm() {
@@ -38,14 +34,20 @@ async function sendForm() {
   await pressButton('Send request');
 }
 
-const findSentRequest = () => screen.findByRole('button', {name: 'Withdraw request'});
+async function findSentRequest() {
+  const withdrawButton = await screen.findByRole('button', {name: 'Withdraw request'});
+  // The tab navigator sets state on a timer after a switch.
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  return withdrawButton;
+}
+
 const getBudgetField = () => screen.getByLabelText('Budget in GHS');
 
 describe('validation', () => {
   it('shows Minimum GHS 100 after a budget of 50 is typed', async () => {
     await renderForm();
 
-    await enterText('Budget in GHS', '50');
+    await fillFields({'Budget in GHS': '50'});
 
     expect(await screen.findByText('Minimum GHS 100')).toBeVisible();
   });
@@ -62,7 +64,7 @@ describe('validation', () => {
   it('counts the characters of the notes', async () => {
     await renderForm();
 
-    await enterText('Notes (optional)', 'Warm colours');
+    await fillFields({'Notes (optional)': 'Warm colours'});
 
     expect(screen.getByText('12 / 1000')).toBeVisible();
   });
@@ -111,9 +113,9 @@ describe('sending', () => {
     await renderForm({isSignedIn: false});
     await sendForm();
 
-    await enterText('Mobile number', '024 412 3456');
+    await fillFields({'Mobile number': '024 412 3456'});
     await pressButton('Send code');
-    await enterText('6-digit code', '123456');
+    await fillFields({'6-digit code': '123456'});
 
     await findSentRequest();
     expect(designRequestData.requests).toMatchObject([{budget_pesewas: 150050}]);

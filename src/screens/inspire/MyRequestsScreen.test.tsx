@@ -1,7 +1,9 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {selectCartLines} from '@/features/cart/cartSlice';
+import {baseApi} from '@/services/baseApi';
 import type {DesignRequest} from '@/services/generatedApi';
+import type {AppStore} from '@/store';
 import {pressButton, renderApp} from '@/testing/renderApp';
 
 import {buildProduct} from '../../../dev/inMemoryApi/catalog';
@@ -15,6 +17,17 @@ import {disconnectNetwork, refuseNextRequest} from '../../../dev/inMemoryApi/ser
 function renderRequest(fields: Partial<DesignRequest> = {}) {
   designRequestData.requests = [buildDesignRequest(fields)];
   return renderApp({tab: 'AccountTab', route: {name: 'MyRequests'}, isSignedIn: true});
+}
+
+/** Confirms the withdrawal, then waits for its result and for the list's refetch. */
+async function withdrawRequest(store: AppStore) {
+  await pressButton('Withdraw request');
+  await pressButton('Withdraw');
+  await act(async () => {
+    await Promise.all(store.dispatch(baseApi.util.getRunningMutationsThunk()));
+    await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()));
+    await jest.advanceTimersByTimeAsync(100);
+  });
 }
 
 it('shows the status, what was asked and the reply', async () => {
@@ -41,10 +54,9 @@ it('lists the request named by requestId first', async () => {
 
 describe('withdrawal', () => {
   it('closes the request after confirmation', async () => {
-    await renderRequest();
+    const {store} = await renderRequest();
 
-    await pressButton('Withdraw request');
-    await pressButton('Withdraw');
+    await withdrawRequest(store);
 
     expect(await screen.findByText('Closed')).toBeVisible();
   });
@@ -60,10 +72,9 @@ describe('withdrawal', () => {
 
   it('reports a failure', async () => {
     refuseNextRequest('post', '/design-requests/:id/close', 503, 'database_unavailable');
-    await renderRequest();
+    const {store} = await renderRequest();
 
-    await pressButton('Withdraw request');
-    await pressButton('Withdraw');
+    await withdrawRequest(store);
 
     expect(await screen.findByText('We couldn’t withdraw your request')).toBeVisible();
   });

@@ -1,3 +1,5 @@
+from unittest.mock import patch
+
 import httpx2
 import pytest
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -49,20 +51,18 @@ def build_valid_request(examples):
 
 
 @pytest.fixture
-def send_request(app, examples, customer_client, manager_client, monkeypatch):
+def send_request(app, customer_client, manager_client):
     """Send with the token that the URL needs, and roll back, so that no request affects another."""
-    monkeypatch.setattr(AsyncSession, "commit", AsyncSession.flush)
     transport = httpx2.ASGITransport(app, raise_app_exceptions=False)
     client = httpx2.AsyncClient(transport=transport, base_url="http://testserver")
 
     async def send(method, url, headers=None, content=None):
         caller = manager_client if url.startswith("/staff") else customer_client
         headers = {"Authorization": caller.headers["Authorization"], **(headers or {})}
-        return await client.request(method, url, headers=headers, content=content)
+        with patch.object(AsyncSession, "commit", AsyncSession.flush):
+            return await client.request(method, url, headers=headers, content=content)
 
-    yield send
-    # The `app` fixture has to commit its cleanup.
-    monkeypatch.undo()
+    return send
 
 
 @pytest.fixture

@@ -1,5 +1,6 @@
 """Assembly of the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -66,4 +67,7 @@ def create_production_app() -> FastAPI:
     senders = Senders(
         sms=HttpSmsSender(settings), push=SocketPushSender(settings), mail=SmtpMailSender(settings)
     )
-    return create_app(settings, senders)
+    app = create_app(settings, senders)
+    # Every full garbage collection would otherwise stop requests to scan the imported modules.
+    gc.freeze()
+    return app

@@ -2,12 +2,16 @@
 
 from typing import Any
 
-from sqlalchemy import Select, func, select, update
+from sqlalchemy import Select, bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.accounts.models import CustomerSession, Profile
 from dzifa.accounts.schemas import ProfileChanges
 from dzifa.errors import UnauthorizedError
+
+LOCK_PROFILE_STATEMENT = (
+    select(Profile).where(Profile.id == bindparam("id")).with_for_update(key_share=True)
+)
 
 
 async def get_or_create_profile(session: AsyncSession, *, phone: str) -> Profile:
@@ -29,7 +33,7 @@ async def get_profile(session: AsyncSession, *, profile_id: str) -> Profile:
 
 async def lock_profile(session: AsyncSession, *, profile_id: str) -> Profile:
     """Serialise one customer's writes. The lock order is profile, orders, then products."""
-    profile = await session.get(Profile, profile_id, with_for_update={"key_share": True})
+    profile = await session.scalar(LOCK_PROFILE_STATEMENT, {"id": profile_id})
     if profile is None:
         raise UnauthorizedError
     return profile

@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import delete, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.accounts.models import CustomerSession, Profile
@@ -13,6 +13,8 @@ from dzifa.security.tokens import decode_token, encode_token
 SESSION_LIFETIME = timedelta(days=30)
 # last_used_at is written at most this often, so that most requests write nothing.
 RENEWAL_INTERVAL = timedelta(minutes=5)
+
+SESSION_STATEMENT = select(CustomerSession).where(CustomerSession.id == bindparam("id"))
 
 
 async def start_session(session: AsyncSession, settings: Settings, *, profile_id: str) -> str:
@@ -28,7 +30,7 @@ async def authenticate_token(
 ) -> CustomerSession:
     """Return and renew the session that `token` names. Raises UnauthorizedError if it has ended."""
     session_id = decode_token(settings, token=token, audience="customer")
-    customer_session = await session.get(CustomerSession, session_id)
+    customer_session = await session.scalar(SESSION_STATEMENT, {"id": session_id})
     now = datetime.now(UTC)
     if customer_session is None or now - customer_session.last_used_at > SESSION_LIFETIME:
         raise UnauthorizedError

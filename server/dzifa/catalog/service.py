@@ -5,7 +5,7 @@ from functools import cache
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, JSON, Select, Uuid, any_, bindparam, cast, literal, select
+from sqlalchemy import ARRAY, JSON, Select, Uuid, any_, bindparam, cast, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dzifa.catalog import schemas
@@ -14,6 +14,14 @@ from dzifa.catalog.models import Bundle, BundleItem, Category, Product, Showroom
 from dzifa.errors import NotFoundError
 
 PRODUCT_DETAILS = TypeAdapter(list[schemas.ProductDetail])
+
+LOCK_PRODUCTS_STATEMENT = (
+    select(Product)
+    .where(Product.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+    .order_by(Product.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def list_categories(session: AsyncSession) -> Sequence[Category]:
@@ -63,11 +71,5 @@ async def lock_products(
     session: AsyncSession, *, product_ids: Collection[UUID]
 ) -> dict[UUID, Product]:
     """Lock in one statement and in id order, to prevent deadlocks between transactions."""
-    products = await session.scalars(
-        select(Product)
-        .where(Product.id == any_(literal(list(product_ids), ARRAY(Uuid))))
-        .order_by(Product.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
+    products = await session.scalars(LOCK_PRODUCTS_STATEMENT, {"ids": list(product_ids)})
     return {product.id: product for product in products}

@@ -1,11 +1,10 @@
 """Order submission."""
 
 from collections.abc import Mapping
-from datetime import UTC, date, datetime
+from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import and_, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.accounts.service import lock_profile
@@ -13,14 +12,15 @@ from dzifa.catalog.models import Product, Showroom
 from dzifa.catalog.service import lock_products
 from dzifa.config import Settings
 from dzifa.orders import errors
+from dzifa.orders.insertion import insert_order
 from dzifa.orders.messages import enqueue_new_order_mail
-from dzifa.orders.models import Order, OrderCounter, OrderEvent, OrderLine, OrderStatus
+from dzifa.orders.models import Order, OrderEvent, OrderLine, OrderStatus
 from dzifa.orders.schemas import OrderInput, sum_quantities
 from dzifa.orders.service import get_order
 from dzifa.orders.stock import apply_stock_deltas
 
 # Built once, because building a statement takes about as long as executing it.
-ORDER_HISTORY_STATEMENT = select(
+ORDER_HISTORY = select(
     select(Order.id)
     .where(Order.profile_id == bindparam("profile_id"))
     .where(Order.idempotency_key == bindparam("idempotency_key"))
@@ -28,14 +28,9 @@ ORDER_HISTORY_STATEMENT = select(
     select(func.count())
     .where(Order.profile_id == bindparam("profile_id"), Order.status == OrderStatus.SUBMITTED)
     .label("submitted_count"),
-)
-INCREMENT_COUNTER_STATEMENT = (
-    insert(OrderCounter)
-    .values(day=bindparam("day"), order_count=1)
-    .on_conflict_do_update(
-        index_elements=[OrderCounter.day], set_={"order_count": OrderCounter.order_count + 1}
-    )
-    .returning(OrderCounter.order_count)
+).subquery()
+HISTORY_AND_SHOWROOM_STATEMENT = select(ORDER_HISTORY, Showroom).outerjoin_from(
+    ORDER_HISTORY, Showroom, and_(Showroom.id == bindparam("showroom_id"), Showroom.active)
 )
 
 
@@ -49,14 +44,19 @@ async def submit_order(
 ) -> Order:
     """Create an order and subtract its stock, or return the order made with `idempotency_key`."""
     profile = await lock_profile(session, profile_id=profile_id)
-    parameters = {"profile_id": profile_id, "idempotency_key": idempotency_key}
-    history = (await session.execute(ORDER_HISTORY_STATEMENT, parameters)).one()
-    if history.replayed_order_id:
-        return await get_order(session, profile_id=profile_id, order_id=history.replayed_order_id)
-    if history.submitted_count >= settings.max_submitted_orders:
+    showroom_id = order_input.showroom_id
+    result = await session.execute(
+        HISTORY_AND_SHOWROOM_STATEMENT,
+        {"profile_id": profile_id, "idempotency_key": idempotency_key, "showroom_id": showroom_id},
+    )
+    replayed_order_id, submitted_count, showroom = result.one()
+    if replayed_order_id:
+        return await get_order(session, profile_id=profile_id, order_id=replayed_order_id)
+    if submitted_count >= settings.max_submitted_orders:
         raise errors.TooManySubmittedOrdersError(settings.max_submitted_orders)
+    if showroom is None:
+        raise errors.ShowroomUnavailableError(showroom_id)
 
-    showroom = await get_active_showroom(session, order_input.showroom_id)
     quantities = sum_quantities(order_input.lines)
     products = await lock_products(session, product_ids=quantities)
     check_stock(quantities, products)
@@ -66,9 +66,8 @@ async def submit_order(
     await apply_stock_deltas(session, deltas=deltas)
     now = datetime.now(UTC)
     order = Order(
-        # Accra is on UTC all year, so the UTC date is the shop's date.
-        number=await allocate_order_number(session, now.date()),
         profile_id=profile_id,
+        showroom_id=showroom_id,
         showroom=showroom,
         status=OrderStatus.SUBMITTED,
         collector_name=order_input.collector_name or None,
@@ -80,17 +79,9 @@ async def submit_order(
         lines=build_order_lines(quantities, products),
         events=[OrderEvent(status=OrderStatus.SUBMITTED, at=now, message=None)],
     )
-    session.add(order)
+    await insert_order(session, order)
     enqueue_new_order_mail(session, settings, profile=profile, order=order)
-    await session.flush()
     return order
-
-
-async def get_active_showroom(session: AsyncSession, showroom_id: UUID) -> Showroom:
-    showroom = await session.get(Showroom, showroom_id)
-    if showroom is None or not showroom.active:
-        raise errors.ShowroomUnavailableError(showroom_id)
-    return showroom
 
 
 def check_stock(quantities: Mapping[UUID, int], products: Mapping[UUID, Product]) -> None:
@@ -123,6 +114,7 @@ def build_order_lines(
 ) -> list[OrderLine]:
     return [
         OrderLine(
+            product_id=product_id,
             product=products[product_id],
             position=position,
             name_snapshot=products[product_id].name,
@@ -131,10 +123,3 @@ def build_order_lines(
         )
         for position, (product_id, qty) in enumerate(quantities.items())
     ]
-
-
-async def allocate_order_number(session: AsyncSession, day: date) -> str:
-    """Return the next DZ-YYMMDD-NNNN. Locks the day's counter until commit, so call it last."""
-    connection = await session.connection()
-    order_count = (await connection.execute(INCREMENT_COUNTER_STATEMENT, {"day": day})).scalar_one()
-    return f"DZ-{day:%y%m%d}-{order_count:04d}"

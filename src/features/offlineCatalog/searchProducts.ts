@@ -2,15 +2,25 @@ import type {Category, Product} from '@/services/generatedApi';
 
 const ACCENTS_AND_APOSTROPHES_PATTERN = /[\u0300-\u036f'’]/g;
 
+// These letters of Twi, Ga, Ewe and Dagbani have no decomposition, and most keyboards lack them.
+const ASCII_BY_LETTER: Record<string, string> = {
+  ɖ: 'd',
+  ɛ: 'e',
+  ƒ: 'f',
+  ɣ: 'g',
+  ŋ: 'n',
+  ɔ: 'o',
+  ʋ: 'v',
+  ʒ: 'z',
+};
+
 /** Returns lower-case words without accents or punctuation: `Bouclé-Chair` is boucle, chair. */
 function tokenizeText(text: string): string[] {
   const foldedText = text
     .toLowerCase()
     .normalize('NFD')
     .replace(ACCENTS_AND_APOSTROPHES_PATTERN, '')
-    // These vowels of Twi, Ga and Ewe have no decomposition, and most keyboards lack them.
-    .replace(/ɛ/g, 'e')
-    .replace(/ɔ/g, 'o');
+    .replace(/\W/g, character => ASCII_BY_LETTER[character] ?? character);
   return foldedText.match(/[a-z0-9]+/g) ?? [];
 }
 

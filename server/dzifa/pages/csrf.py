@@ -8,6 +8,7 @@ from fastapi import Depends, Request
 from starlette.datastructures import FormData
 
 from dzifa.pages.errors import PageError
+from dzifa.web.uploads import open_form
 
 CSRF_COOKIE = "dzifa_csrf"
 CSRF_FIELD = "csrf_token"
@@ -33,7 +34,7 @@ async def receive_form(request: Request) -> AsyncIterator[FormData | None]:
     if request.method == "GET":
         yield None
         return
-    async with request.form(max_files=1) as form_data:
+    async with open_form(request) as form_data:
         check_csrf_token(request, form_data)
         yield form_data
 

@@ -120,14 +120,13 @@ async def test_malformed_uploads(find_server_errors):
     assert await find_server_errors(requests) == []
 
 
-@pytest.mark.xfail(strict=True, reason="receive_file and receive_form let a UnicodeError escape")
 @pytest.mark.parametrize("url", ["/staff/media", "/console/sign-in"])
 async def test_form_with_failing_charset(send_request, url):
     headers = {"Content-Type": "multipart/form-data; boundary=b; charset=undefined"}
 
     response = await send_request("POST", url, headers, FILE_PART + b"\r\n--b--")
 
-    assert response.is_client_error
+    assert response.status_code == 400
 
 
 async def test_malformed_media_paths(find_server_errors):

@@ -76,7 +76,7 @@ def check_media_urls(album: Album) -> None:
     if album.active and not urls:
         raise InvalidInputError({"media_urls": f"An active album needs a {album.kind}."})
     if album.kind is AlbumKind.PHOTO:
-        if any(url.endswith(VIDEO_EXTENSION) for url in urls):
+        if any(url.lower().endswith(VIDEO_EXTENSION) for url in urls):
             raise InvalidInputError({"media_urls": "A photo album cannot hold a video."})
-    elif len(urls) > 1 or any(url.endswith(IMAGE_EXTENSIONS) for url in urls):
+    elif len(urls) > 1 or any(url.lower().endswith(IMAGE_EXTENSIONS) for url in urls):
         raise InvalidInputError({"media_urls": "A video album holds one video and no photos."})

@@ -20,7 +20,7 @@ def validate_media_url(url: str) -> str:
 
 
 def validate_image_url(url: str) -> str:
-    if url.endswith(VIDEO_EXTENSION):
+    if url.lower().endswith(VIDEO_EXTENSION):
         raise build_field_error("Must be a picture, not a video.")
     return url
 

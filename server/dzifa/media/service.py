@@ -14,6 +14,7 @@ from dzifa.media.formats import SIGNATURE_BYTES, MediaKind, identify_media_kind
 from dzifa.media.images import convert_image
 from dzifa.media.schemas import StoredMedia
 from dzifa.media.urls import MEDIA_URL_PREFIX, THUMBNAIL_SUFFIX, get_thumbnail_url
+from dzifa.media.videos import check_video_complete
 from dzifa.upload_limits import MAX_IMAGE_BYTES, MAX_VIDEO_BYTES, MEGABYTE, check_file_size
 
 CHUNK_BYTES = MEGABYTE
@@ -52,6 +53,7 @@ async def store_image(media_root: Path, *, file: BinaryIO) -> str:
 async def store_video(media_root: Path, *, file: BinaryIO) -> str:
     """Store an MP4 unchanged, one chunk at a time. Returns its URL."""
     check_file_size(file, max_bytes=MAX_VIDEO_BYTES)
+    await asyncio.to_thread(check_video_complete, file)
     stem = await asyncio.to_thread(hash_file, file)
     return await write_file(media_root, file_name=f"{stem}.mp4", source=file)
 

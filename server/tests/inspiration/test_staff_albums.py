@@ -109,3 +109,11 @@ async def test_product_limit_counts_linked_and_tagged_products(
     error = await post_album(product_ids=[str(rug.id)], photos=[build_photo(SOFA_URL, lamp.id)])
 
     assert "at most 1 different products" in error["message"]
+
+
+async def test_photo_album_refuses_upper_case_video_extension(manager_client):
+    body = {"title": "Living room", "media_urls": ["https://example.com/TOUR.MP4"]}
+
+    response = await manager_client.post("/staff/albums", json=body)
+
+    assert "cannot hold a video" in response.json()["message"]

@@ -8,7 +8,8 @@ from dzifa.errors import InvalidInputError
 from dzifa.media.service import store_upload
 from dzifa.upload_limits import MEGABYTE
 
-MP4_CONTENT = b"\x00\x00\x00\x18ftypisom" + bytes(range(256)) * 8192
+MP4_HEADER = b"\x00\x00\x00\x0cftypisom\x00\x00\x00\x08moov\x00\x00\x00\x00mdat"
+MP4_CONTENT = MP4_HEADER + bytes(range(256)) * 8192
 
 
 @pytest.fixture

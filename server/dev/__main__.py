@@ -39,6 +39,7 @@ def run_dev_server(
         prepare_database()
         typer.echo(f"Preview  http://localhost:{metro_port}/preview.html")
         typer.echo(f"API      http://localhost:{port}")
+        typer.echo(f"Console  http://localhost:{port}/console (logins: server/dev/logins.py)")
         uvicorn.run(
             "dev.app:create_dev_app",
             factory=True,

@@ -39,7 +39,10 @@ def parse_decimal(text: str, *, thousands_separator: ThousandsSeparator = ",") -
     integer = re.sub(r"[^0-9]", "", match["integer"])
     ambiguous_match = AMBIGUOUS_PATTERN.fullmatch(text)
     if ambiguous_match and ambiguous_match[1] != thousands_separator:
-        raise ValueError(f'"{text}" is ambiguous. Write {integer}, or at most two decimal places.')
+        raise ValueError(
+            f'"{text}" is ambiguous. Round it to two decimal places, '
+            f"or write {integer} if you mean thousands."
+        )
     fraction = (match["fraction"] or "").rstrip("0")
     if len(fraction) > 2:
         raise ValueError(f'"{text}" has more than two decimal places. Round it.')

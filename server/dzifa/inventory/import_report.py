@@ -1,5 +1,9 @@
 """The old and new values of an import, for staff to review."""
 
+from hashlib import sha256
+
+from pydantic_core import to_json
+
 from dzifa.inventory.cell_values import format_cell
 from dzifa.inventory.columns import Column
 from dzifa.inventory.import_plan import CatalogSnapshot, ImportPlan, PlannedRow
@@ -25,6 +29,16 @@ def describe_row(row: PlannedRow, snapshot: CatalogSnapshot) -> RowChange:
     )
 
 
+def hash_changes(rows: list[PlannedRow], snapshot: CatalogSnapshot) -> str:
+    digest = sha256()
+    for row in rows:
+        digest.update(to_json([row.number, row.values]))
+        if row.product:
+            old_values = [snapshot.get_stored_value(row.product, column) for column in row.values]
+            digest.update(to_json(old_values))
+    return digest.hexdigest()
+
+
 def build_report(
     sheet: Sheet,
     snapshot: CatalogSnapshot,
@@ -43,4 +57,5 @@ def build_report(
         ignored_columns=sheet.header.ignored_headings,
         changes=[describe_row(row, snapshot) for row in changed_rows[:max_listed_changes]],
         omitted_change_count=len(changed_rows[max_listed_changes:]),
+        changes_hash=hash_changes(changed_rows, snapshot),
     )

@@ -1,5 +1,6 @@
 """Validation of one row of a sheet."""
 
+import re
 from collections.abc import Mapping
 from typing import Any
 
@@ -11,6 +12,9 @@ from dzifa.inventory.sheets import SheetRow, UnreadableCell
 from dzifa.inventory.stored_products import StoredProduct
 
 TEXT_FORMAT_ADVICE = "Format the column as Text and retype the SKU."
+MONTH = "(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)"
+# Excel saves DEC-12 as 12-Dec, DEC-1999 as Dec-99 and 1-2-30 as 01/02/1930.
+EXCEL_DATE_PATTERN = re.compile(rf"\d\d?-{MONTH}(-\d\d)?|{MONTH}-\d\d|\d\d?/\d\d?/(19|20)\d\d")
 
 
 def matches_export(product: StoredProduct | None, column: Column, text: str) -> bool:
@@ -19,23 +23,31 @@ def matches_export(product: StoredProduct | None, column: Column, text: str) -> 
     return text == format_cell(column, getattr(product, column))
 
 
+def describe_altered_sku(sku: str, skus_by_unpadded_sku: Mapping[str, str]) -> str | None:
+    """Return the cause if Excel appears to have converted `sku` to a number or a date."""
+    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(sku):
+        return f"Excel shortened a long SKU to {sku}."
+    if EXCEL_DATE_PATTERN.fullmatch(sku):
+        return f"Excel changed a SKU to the date {sku}."
+    if padded_sku := skus_by_unpadded_sku.get(sku):
+        return f"This is {padded_sku} without its leading zeros."
+    return None
+
+
 def find_new_product_errors(
     row: SheetRow, skus_by_unpadded_sku: Mapping[str, str]
 ) -> dict[str, str]:
     """Besides blank cells, report a SKU that Excel altered, which would duplicate a product."""
-    if Column.SKU not in row.cells:
+    sku = row.cells.get(Column.SKU)
+    if sku is None:
         return {Column.SKU: "Every row needs a SKU."}
-    messages: dict[str, str] = {
+    if isinstance(sku, str) and (cause := describe_altered_sku(sku, skus_by_unpadded_sku)):
+        return {Column.SKU: f"{cause} {TEXT_FORMAT_ADVICE}"}
+    return {
         column: f"No product has this SKU, and a new product needs a {column}."
         for column in REQUIRED_COLUMNS
         if column not in row.cells
     }
-    sku = row.normalized_sku or ""
-    if SCIENTIFIC_NOTATION_PATTERN.fullmatch(sku):
-        return {Column.SKU: f"Excel shortened a long SKU to {sku.upper()}. {TEXT_FORMAT_ADVICE}"}
-    if padded_sku := skus_by_unpadded_sku.get(sku):
-        return {Column.SKU: f"This is {padded_sku} without its leading zeros. {TEXT_FORMAT_ADVICE}"}
-    return messages
 
 
 def parse_row(

@@ -55,7 +55,10 @@ class RowChange(ResponseModel):
 
 
 class ImportReport(ResponseModel):
-    """`changes` lists updates before new products; `omitted_change_count` counts the rest."""
+    """`changes` lists updates before new products; `omitted_change_count` counts the rest.
+
+    `changes_hash` covers all of them. For one file, equal hashes mean equal old and new values.
+    """
 
     dry_run: bool
     created_count: int
@@ -65,3 +68,4 @@ class ImportReport(ResponseModel):
     ignored_columns: list[str]
     changes: list[RowChange]
     omitted_change_count: int
+    changes_hash: str

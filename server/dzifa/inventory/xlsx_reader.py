@@ -24,8 +24,13 @@ MAX_EXACT_NUMBER = 10**15
 
 ZERO_PADDED_FORMAT_PATTERN = re.compile(r"00+")
 TWO_DECIMALS_FORMAT_PATTERN = re.compile(r"0\.00(?![0#%E])")
+# In a number format, "[$" opens a locale tag and "_€" is padding. Neither shows a symbol.
+FOREIGN_CURRENCY_FORMAT_PATTERN = re.compile(r"(?<![\[_])[$€£¥₦]|USD|EUR|GBP|CNY|NGN|CFA")
 
 DATE_CELL = UnreadableCell("Excel stored this as a date. Format the cell as Text and retype it.")
+FOREIGN_CURRENCY_CELL = UnreadableCell(
+    "The cell shows another currency. Enter the amount in cedis, and format it as Number or GH₵."
+)
 UNCALCULATED_CELL = UnreadableCell(
     "The formula has no saved result. Open the file in Excel and save it again."
 )
@@ -93,6 +98,8 @@ def convert_cell(cell: Any) -> Cell:
         case str() | bool():
             # openpyxl leaves Excel's escape sequence for a carriage return in the text.
             return str(cell.value).replace("_x000D_", "\r")
+        case int() | float() if FOREIGN_CURRENCY_FORMAT_PATTERN.search(cell.number_format):
+            return FOREIGN_CURRENCY_CELL
         case int() | float():
             return format_number(cell.value, cell.number_format)
         case _:

@@ -22,10 +22,14 @@ def get_price(execute_sql):
     return get
 
 
+async def fetch_previewed_hash(browser, sheet):
+    response = await browser.upload_file(IMPORT_URL, sheet)
+    return re.search(r'data-previewed-hash="(\w+)"', response.text)[1]
+
+
 @pytest.fixture
 async def previewed_hash(manager_browser):
-    response = await manager_browser.upload_file(IMPORT_URL, SHEET)
-    return re.search(r'data-previewed-hash="(\w+)"', response.text)[1]
+    return await fetch_previewed_hash(manager_browser, SHEET)
 
 
 async def test_upload_shows_dry_run(manager_browser, get_price):
@@ -66,6 +70,26 @@ async def test_outdated_preview_is_shown_again(
 
     assert "<del>175.00</del> → 200.00" in response.text
     assert await get_price() == 17500
+
+
+async def test_edit_beyond_listed_changes_outdates_preview(manager_browser, category, execute_sql):
+    await execute_sql(
+        "INSERT INTO products (sku, category_id, name, price_pesewas) "
+        f"SELECT 'A' || index, '{category.id}', 'Stool', 100 FROM generate_series(0, 1000) index"
+    )
+    sheet = b"sku,price\n" + b"".join(b"A%d,2\n" % index for index in range(1001))
+    previewed_hash = await fetch_previewed_hash(manager_browser, sheet)
+    await execute_sql("UPDATE products SET price_pesewas = 900 WHERE sku = 'A1000'")
+
+    await manager_browser.upload_file(IMPORT_URL, sheet, previewed_hash=previewed_hash)
+
+    assert await execute_sql("SELECT price_pesewas FROM products WHERE sku = 'A1000'") == [(900,)]
+
+
+async def test_preview_of_edited_current_stock_names_count_column(manager_browser):
+    response = await manager_browser.upload_file(IMPORT_URL, b"sku,price,current_stock\nST-1,,99")
+
+    assert "To change stock, fill in on_hand_qty" in response.text
 
 
 async def test_invalid_cell_is_listed_by_row_and_column(manager_browser):

@@ -152,7 +152,14 @@ async def test_duplicate_sku_names_both_rows(import_file):
 
 
 @pytest.mark.parametrize(
-    ("sku", "expected_cause"), [("42", "0042 without its leading zeros"), ("6.034E+12", "long SKU")]
+    ("sku", "expected_cause"),
+    [
+        ("42", "0042 without its leading zeros"),
+        ("6.034E+12", "long SKU"),
+        ("12-Dec", "the date 12-Dec"),
+        ("Dec-99", "the date Dec-99"),
+        ("01/02/1930", "the date 01/02/1930"),
+    ],
 )
 async def test_sku_altered_by_excel_is_refused(import_file, create_product, sku, expected_cause):
     await create_product(sku="0042")
@@ -160,6 +167,12 @@ async def test_sku_altered_by_excel_is_refused(import_file, create_product, sku,
     [error] = (await import_file(f"{HEADER}\n{sku},Stool,Furniture,1"))["errors"]
 
     assert expected_cause in error["message"]
+
+
+async def test_sku_that_starts_with_month_is_accepted(import_file):
+    report = await import_file(f"{HEADER}\nDEC-12,Bowl,Décor,1")
+
+    assert report["created_count"] == 1
 
 
 async def test_count_below_open_orders_names_order(import_file, create_product, submit_order):

@@ -8,7 +8,12 @@ from hypothesis import given, settings, strategies
 from openpyxl import Workbook
 
 from dzifa.errors import InvalidInputError
-from dzifa.inventory.xlsx_reader import DATE_CELL, UNCALCULATED_CELL, format_number
+from dzifa.inventory.xlsx_reader import (
+    DATE_CELL,
+    FOREIGN_CURRENCY_CELL,
+    UNCALCULATED_CELL,
+    format_number,
+)
 from dzifa.money import parse_cedis
 from dzifa.schemas import MAX_PRICE_PESEWAS
 from dzifa.upload_limits import MEGABYTE
@@ -69,6 +74,11 @@ async def test_workbook_with_title_and_numeric_sku_is_imported(import_file, exec
         (114.9885, '"GH₵" #,##0.00', "114.99"),
         (1234567890123456789, "0", "1.234568E+18"),
         (date(2026, 3, 1), "d-mmm", DATE_CELL),
+        (100, "[$GH₵-468]#,##0.00", "100"),
+        (100, r"#,##0.00\ _€", "100"),
+        (100, '"$"#,##0.00', FOREIGN_CURRENCY_CELL),
+        (100, "[$$-409]#,##0.00", FOREIGN_CURRENCY_CELL),
+        (100, "[$£-809]#,##0.00", FOREIGN_CURRENCY_CELL),
         ("=2*3", "General", UNCALCULATED_CELL),
         (None, "0.00", None),
     ],

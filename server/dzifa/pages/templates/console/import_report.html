@@ -13,6 +13,7 @@
   </dl>
   {% if report.new_categories %}{{ ui.notice("New categories: " ~ report.new_categories | join("; "), "accent") }}{% endif %}
   {% if report.ignored_columns %}{{ ui.notice("Ignored columns: " ~ report.ignored_columns | join("; "), "warning") }}{% endif %}
+  {% if "current_stock" in report.ignored_columns %}<p class="muted">To change stock, fill in on_hand_qty. Edits to current_stock have no effect.</p>{% endif %}
   {% if not report.dry_run %}
   <a class="button" href="/console/products">View products</a>
   {% elif report.changes %}

@@ -19,14 +19,14 @@ const NOTCH_CLASSES = 'h-6 w-6 rounded-full border border-outline bg-canvas';
 function PassHeader({orderNumber}: {orderNumber: string}) {
   const {t} = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3 rounded-t-bar bg-accent px-5 py-4">
+    <View className="flex-row flex-wrap items-center justify-between gap-2 rounded-t-bar bg-accent px-5 py-4">
       <View className="flex-row items-center gap-2">
         <Icon name="ticket-confirmation" size={24} color="on-accent" />
         <AppText variant="amount" color="on-accent">
           {t('common.appName')}
         </AppText>
       </View>
-      <View accessible className="items-end">
+      <View accessible>
         <AppText variant="label" color="on-accent">
           {t('checkout.orderNumber')}
         </AppText>

@@ -27,6 +27,8 @@ from dzifa.upload_limits import MAX_BODY_BYTES_BY_PATH
 from dzifa.web.body_limit import BodyLimitMiddleware
 from dzifa.web.etag import ETagMiddleware
 
+GC_ALLOCATION_THRESHOLD = 10_000
+
 
 def create_app(settings: Settings, senders: Senders) -> FastAPI:
     database = Database(settings.database_url.get_secret_value())
@@ -61,6 +63,13 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
     return app
 
 
+def configure_garbage_collector() -> None:
+    """Make collections rarer and shorter, because each one pauses every request."""
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    # The objects that exist now, such as modules and routes, last as long as the process.
+    gc.freeze()
+
+
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = load_settings()
@@ -68,6 +77,5 @@ def create_production_app() -> FastAPI:
         sms=HttpSmsSender(settings), push=SocketPushSender(settings), mail=SmtpMailSender(settings)
     )
     app = create_app(settings, senders)
-    # Every full garbage collection would otherwise stop requests to scan the imported modules.
-    gc.freeze()
+    configure_garbage_collector()
     return app

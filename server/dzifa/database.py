@@ -15,6 +15,8 @@ from sqlalchemy.orm import DeclarativeBase, mapped_column
 POOL_SIZE = 10
 POOL_TIMEOUT_SECONDS = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# A trigram index cannot find a shorter substring, so searching for one scans the whole table.
+TRIGRAM_LENGTH = 3
 
 
 class Base(DeclarativeBase):

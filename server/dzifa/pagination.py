@@ -9,7 +9,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, AwareDatetime, BaseModel, Field, TypeAdapter
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, Select, tuple_
+from sqlalchemy import ColumnElement, Select, any_, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -18,6 +18,8 @@ from dzifa.schemas import ResponseModel
 
 ItemT = TypeVar("ItemT")
 CursorT = TypeVar("CursorT")
+
+MAX_SCANNED_ROW_COUNT = 1000
 
 BigInt = Annotated[int, Field(strict=True, ge=0, lt=2**63)]
 # PostgreSQL refuses a UTC offset of 16 hours or more.
@@ -73,16 +75,55 @@ def decode_cursor(cursor: str, cursor_type: TypeAdapter[CursorT]) -> CursorT:
         raise InvalidInputError({"cursor": "Must be a next_cursor of the same list."}) from None
 
 
+def select_after_cursor(
+    statement: Select[ItemT], *, keyset: Keyset, cursor: str | None
+) -> Select[ItemT]:
+    """Sort `statement` by `keyset`, and keep the rows that follow `cursor`."""
+    if cursor:
+        position = decode_cursor(cursor, keyset.cursor_type)
+        statement = statement.where(keyset.build_condition(position))
+    ordering = [column.desc() if keyset.is_descending else column for column in keyset.columns]
+    return statement.order_by(*ordering)
+
+
 async def fetch_page(
     session: AsyncSession, statement: Select[ItemT], *, keyset: Keyset, query: PageQuery
 ) -> Page[ItemT]:
     """Return the `query.limit` entities of `statement` that follow `query.cursor`."""
-    if query.cursor:
-        position = decode_cursor(query.cursor, keyset.cursor_type)
-        statement = statement.where(keyset.build_condition(position))
-    ordering = [column.desc() if keyset.is_descending else column for column in keyset.columns]
-    rows = (await session.scalars(statement.order_by(*ordering).limit(query.limit + 1))).all()
+    statement = select_after_cursor(statement, keyset=keyset, cursor=query.cursor)
+    rows = (await session.scalars(statement.limit(query.limit + 1))).all()
     if len(rows) <= query.limit:
         return Page(rows, next_cursor=None)
     items = rows[: query.limit]
     return Page(items, next_cursor=encode_cursor(keyset.get_position(items[-1])))
+
+
+async def fetch_search_page(
+    session: AsyncSession,
+    statement: Select[ItemT],
+    *,
+    condition: ColumnElement[bool],
+    keyset: Keyset,
+    query: PageQuery,
+) -> Page[ItemT]:
+    """Return a page of the rows that meet `condition`, however many or few of them do.
+
+    PostgreSQL cannot estimate the matches of a search text. If they are frequent, the next
+    MAX_SCANNED_ROW_COUNT rows fill the page. Otherwise an index lists them, and they are sorted.
+    """
+    _, id_column = keyset.columns
+    next_rows = (
+        select_after_cursor(statement, keyset=keyset, cursor=query.cursor)
+        .with_only_columns(id_column, condition.label("is_match"))
+        .limit(MAX_SCANNED_ROW_COUNT)
+        .subquery()
+    )
+    scan = select(next_rows.c.id).where(next_rows.c.is_match).limit(query.limit + 1)
+    scanned_ids = (await session.scalars(scan)).all()
+    if len(scanned_ids) > query.limit:
+        statement = statement.where(id_column.in_(scanned_ids))
+    else:
+        # With ANY(array), unlike IN (subquery), PostgreSQL finds the matches before it sorts.
+        matching_ids = select(id_column).where(condition).correlate(None)
+        statement = statement.where(id_column == any_(func.array(matching_ids.scalar_subquery())))
+    return await fetch_page(session, statement, keyset=keyset, query=query)

@@ -1,11 +1,9 @@
 """Product administration. Inactive products are included."""
 
-from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Index, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import aliased
 
 from dzifa.catalog import search
 from dzifa.catalog.categories import check_category_active
@@ -15,11 +13,11 @@ from dzifa.catalog.product_lists import KEYSETS_BY_SORT
 from dzifa.catalog.schemas import ProductSort
 from dzifa.catalog.service import lock_products
 from dzifa.catalog.staff_schemas import ProductChanges, ProductInput, StaffProductQuery
+from dzifa.database import TRIGRAM_LENGTH
 from dzifa.errors import InvalidInputError, NotFoundError
-from dzifa.pagination import Page, fetch_page
+from dzifa.pagination import Page, fetch_page, fetch_search_page
 
 NEWEST_FIRST = KEYSETS_BY_SORT[ProductSort.NEWEST]
-TRIGRAM_LENGTH = 3
 
 # SKUs that differ only in case or in surrounding spaces identify one product.
 NORMALIZED_SKU = func.lower(func.btrim(Product.sku))
@@ -34,7 +32,6 @@ Index(
 
 
 def build_search_condition(search_text: str) -> ColumnElement[bool]:
-    # A shorter text has no trigram, so matching it as a substring would scan every product.
     has_sku = (
         Product.sku.icontains(search_text, autoescape=True)
         if len(search_text) >= TRIGRAM_LENGTH
@@ -51,13 +48,10 @@ async def list_all_products(session: AsyncSession, *, query: StaffProductQuery) 
         statement = statement.where(Product.active == query.active)
     if not query.q:
         return await fetch_page(session, statement, keyset=NEWEST_FIRST, query=query)
-
-    # OFFSET 0 makes PostgreSQL find the matches by index and then sort them. Otherwise it tests
-    # products from the newest on, which reads the whole table when few of them match.
-    statement = statement.where(build_search_condition(query.q)).offset(0)
-    match = aliased(Product, statement.subquery())
-    keyset = replace(NEWEST_FIRST, columns=(match.created_at, match.id))
-    return await fetch_page(session, select(match), keyset=keyset, query=query)
+    condition = build_search_condition(query.q)
+    return await fetch_search_page(
+        session, statement, condition=condition, keyset=NEWEST_FIRST, query=query
+    )
 
 
 async def get_product(session: AsyncSession, *, product_id: UUID) -> Product:

@@ -7,6 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from dzifa.accounts.models import Profile
 from dzifa.accounts.phone import SEPARATOR_PATTERN, normalize_phone
+from dzifa.database import TRIGRAM_LENGTH
 from dzifa.orders.models import Order
 
 NUMBER_PATTERN = re.compile(r"#?(?:DZ)?([0-9]{6})([0-9]{4,})", re.IGNORECASE)
@@ -20,11 +21,20 @@ def parse_phone(search_text: str) -> str | None:
         return None
 
 
+def build_word_condition(
+    column: InstrumentedAttribute[str | None], word: str
+) -> ColumnElement[bool]:
+    """A `word` shorter than TRIGRAM_LENGTH matches only the start of a word of the name."""
+    if len(word) >= TRIGRAM_LENGTH:
+        return column.icontains(word, autoescape=True)
+    return column.istartswith(word, autoescape=True) | column.icontains(f" {word}", autoescape=True)
+
+
 def build_name_condition(
     column: InstrumentedAttribute[str | None], search_text: str
 ) -> ColumnElement[bool]:
     """Match the names that contain every word of `search_text`, in any order and case."""
-    return and_(True, *(column.icontains(word, autoescape=True) for word in search_text.split()))
+    return and_(True, *(build_word_condition(column, word) for word in search_text.split()))
 
 
 def build_lookup_condition(search_text: str) -> ColumnElement[bool]:

@@ -13,7 +13,7 @@ from dzifa.orders.lookup import build_lookup_condition
 from dzifa.orders.models import OPEN_STATUSES, Order, OrderStatus
 from dzifa.orders.service import NEWEST_FIRST, select_orders
 from dzifa.orders.staff_schemas import StaffOrderQuery
-from dzifa.pagination import TIMESTAMP_CURSOR, Keyset, Page, fetch_page
+from dzifa.pagination import TIMESTAMP_CURSOR, Keyset, Page, fetch_page, fetch_search_page
 
 OLDEST_FIRST = Keyset((Order.created_at, Order.id), TIMESTAMP_CURSOR)
 
@@ -41,9 +41,12 @@ async def list_orders(
     if query.overdue:
         statement = statement.where(build_overdue_condition())
     if query.q:
-        statement = statement.where(build_lookup_condition(query.q))
-    # The last four digits repeat every day, and a lookup is nearly always for a recent order.
-    keyset = NEWEST_FIRST if query.q or is_newest_first else OLDEST_FIRST
+        condition = build_lookup_condition(query.q)
+        # The last four digits repeat every day, and a lookup is nearly always for a recent order.
+        return await fetch_search_page(
+            session, statement, condition=condition, keyset=NEWEST_FIRST, query=query
+        )
+    keyset = NEWEST_FIRST if is_newest_first else OLDEST_FIRST
     return await fetch_page(session, statement, keyset=keyset, query=query)
 
 

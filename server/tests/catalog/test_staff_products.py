@@ -3,6 +3,8 @@ from uuid import uuid4
 
 import pytest
 
+from dzifa.pagination import MAX_SCANNED_ROW_COUNT
+
 
 @pytest.fixture
 def post_product(manager_client, category):
@@ -120,6 +122,21 @@ async def test_search_finds_inactive_product(clerk_client, create_product, searc
     page = (await clerk_client.get("/staff/products", params={"q": search_text})).json()
 
     assert [product["sku"] for product in page["items"]] == ["DZ-FUR-001"]
+
+
+async def test_search_finds_product_older_than_scanned_rows(
+    clerk_client, create_product, execute_sql
+):
+    await create_product(sku="OLD", name="Rattan Mirror")
+    await execute_sql(
+        "INSERT INTO products (category_id, name, price_pesewas) "
+        "SELECT id, 'Stool', 100 FROM categories, generate_series(1, :row_count)",
+        row_count=MAX_SCANNED_ROW_COUNT,
+    )
+
+    page = (await clerk_client.get("/staff/products", params={"q": "rattan"})).json()
+
+    assert [product["sku"] for product in page["items"]] == ["OLD"]
 
 
 @pytest.mark.parametrize("search_text", ["%", "_", "\\"])

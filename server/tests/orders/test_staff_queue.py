@@ -67,6 +67,8 @@ async def test_queue_is_filtered_by_status(list_order_numbers, first_order, adva
         "+233 (0)24 412 3456",
         "mensah KOF",
         "owusu",
+        "k mensah",
+        "ama ow",
     ],
 )
 async def test_lookup_finds_order(list_order_numbers, search_text):
@@ -76,6 +78,10 @@ async def test_lookup_finds_order(list_order_numbers, search_text):
 @pytest.mark.parametrize("search_text", ["%", "_", "\\", "0003", "020 000 0000"])
 async def test_lookup_without_match_is_empty(list_order_numbers, search_text):
     assert await list_order_numbers(q=search_text) == []
+
+
+async def test_short_lookup_does_not_match_inside_name(list_order_numbers):
+    assert await list_order_numbers(q="si") == []
 
 
 async def test_lookup_is_newest_first(

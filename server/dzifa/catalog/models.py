@@ -23,6 +23,10 @@ Centimetres = Annotated[float, mapped_column(Numeric(7, 2, asdecimal=False))]
 
 # Every lookup in a GIN index scans its whole pending list, whose default limit is 4,096 kB.
 GIN_OPTIONS = {"gin_pending_list_limit": 64}
+# The columns after id let PostgreSQL apply a list's filters without reading the table.
+FILTER_COLUMNS = ("active", "width_cm", "depth_cm", "height_cm")
+PRICE_INDEX_COLUMNS = ("price_pesewas", "id", *FILTER_COLUMNS)
+DATE_INDEX_COLUMNS = ("created_at", "id", "price_pesewas", *FILTER_COLUMNS)
 
 
 def get_first_thumbnail_url(image_urls: list[str]) -> str | None:
@@ -57,10 +61,10 @@ class Product(Base):
         CheckConstraint("stock_qty >= 0", name="stock_not_negative"),
         CheckConstraint("least(width_cm, depth_cm, height_cm) > 0", name="dimensions_positive"),
         CheckConstraint("array_position(tags || image_urls, NULL) IS NULL", name="no_null_items"),
-        Index(None, "category_id", "price_pesewas", "id"),
-        Index(None, "category_id", "created_at", "id"),
-        Index(None, "price_pesewas", "id"),
-        Index(None, "created_at", "id"),
+        Index("ix_products_by_price", *PRICE_INDEX_COLUMNS),
+        Index("ix_products_by_date", *DATE_INDEX_COLUMNS),
+        Index("ix_products_category_by_price", "category_id", *PRICE_INDEX_COLUMNS),
+        Index("ix_products_category_by_date", "category_id", *DATE_INDEX_COLUMNS),
         Index(None, "search_vector", postgresql_using="gin", postgresql_with=GIN_OPTIONS),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
@@ -93,7 +97,7 @@ class Product(Base):
     created_at: Mapped[Timestamp]
     # Triggers maintain the next two columns, so that edits made in SQL update them too.
     updated_at: Mapped[Timestamp] = mapped_column(server_onupdate=FetchedValue())
-    search_vector: Mapped[str] = mapped_column(TSVECTOR, server_default="", deferred=True)
+    search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 
     category: Mapped[Category] = relationship(lazy="raise")
 

@@ -8,12 +8,14 @@ from pydantic import Field, TypeAdapter
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
+    Numeric,
     Select,
     Text,
     Uuid,
     any_,
     asc,
     bindparam,
+    cast,
     desc,
     func,
     select,
@@ -53,9 +55,10 @@ CONDITIONS_BY_FILTER = {
     "in_stock": Product.stock_qty > 0,
     "min_price_pesewas": Product.price_pesewas >= bindparam("min_price_pesewas"),
     "max_price_pesewas": Product.price_pesewas <= bindparam("max_price_pesewas"),
-    "max_width_cm": Product.width_cm <= bindparam("max_width_cm"),
-    "max_depth_cm": Product.depth_cm <= bindparam("max_depth_cm"),
-    "max_height_cm": Product.height_cm <= bindparam("max_height_cm"),
+    # An index on a numeric column cannot compare it with a float.
+    "max_width_cm": Product.width_cm <= cast(bindparam("max_width_cm"), Numeric),
+    "max_depth_cm": Product.depth_cm <= cast(bindparam("max_depth_cm"), Numeric),
+    "max_height_cm": Product.height_cm <= cast(bindparam("max_height_cm"), Numeric),
 }
 
 
@@ -65,7 +68,7 @@ def get_filter_values(query: ProductQuery) -> dict[str, Any]:
 
 
 def build_filter_conditions(filter_names: Iterable[str]) -> list[ColumnElement[bool]]:
-    return [Product.active.is_(True), *(CONDITIONS_BY_FILTER[name] for name in filter_names)]
+    return [Product.active.expression, *(CONDITIONS_BY_FILTER[name] for name in filter_names)]
 
 
 def select_products(filter_names: Iterable[str]) -> RowSelect:

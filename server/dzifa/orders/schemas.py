@@ -8,6 +8,7 @@ from pydantic import BaseModel, Field, field_validator
 from typing_extensions import TypedDict
 
 from dzifa.catalog.schemas import Showroom
+from dzifa.orders import models
 from dzifa.orders.models import OrderStatus
 from dzifa.pagination import PageResponse
 from dzifa.schemas import (
@@ -31,7 +32,7 @@ class OrderLineInput(BaseModel):
     unit_price_pesewas: PricePesewas
 
 
-def sum_quantities(lines: Iterable[OrderLineInput]) -> Counter[UUID]:
+def sum_quantities(lines: Iterable[OrderLineInput | models.OrderLine]) -> Counter[UUID]:
     """Return the total qty of each product, in order of first appearance."""
     quantities: Counter[UUID] = Counter()
     for line in lines:

@@ -1,5 +1,6 @@
 """Order status changes."""
 
+from collections.abc import Iterable
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
@@ -11,6 +12,7 @@ from dzifa.config import Settings
 from dzifa.orders.errors import CollectionCodeIncorrectError
 from dzifa.orders.messages import notify_status_change
 from dzifa.orders.models import OPEN_STATUSES, Order, OrderEvent, OrderStatus
+from dzifa.orders.schemas import sum_quantities
 from dzifa.orders.service import lock_customer_order, lock_order, select_orders_for_update
 from dzifa.orders.staff_schemas import OrderStatusChange
 from dzifa.orders.stock import apply_stock_deltas
@@ -28,16 +30,16 @@ async def cancel_order(session: AsyncSession, *, profile_id: str, order_id: UUID
 
 
 async def cancel_submitted_orders(session: AsyncSession, *, profile_id: str) -> None:
-    """Cancel every SUBMITTED order of a profile that the caller has locked."""
+    """Cancel every SUBMITTED order of a profile that the caller has locked. Sends no message."""
     statement = select_orders_for_update().where(
         Order.profile_id == profile_id, Order.status == OrderStatus.SUBMITTED
     )
     orders = (await session.scalars(statement)).all()
-    # Locking order by order would not keep the products in id order.
-    product_ids = {line.product_id for order in orders for line in order.lines}
-    await lock_products(session, product_ids=product_ids)
+    await allow_status_changes(session)
     for order in orders:
-        await apply_event(session, order=order, event=build_customer_cancellation())
+        record_event(order, build_customer_cancellation())
+    await restore_stock(session, orders=orders)
+    await session.flush()
 
 
 async def change_order_status(
@@ -78,19 +80,27 @@ def build_customer_cancellation() -> OrderEvent:
 
 async def apply_event(session: AsyncSession, *, order: Order, event: OrderEvent) -> None:
     """Move a locked order to `event.status`, with its restock and its messages."""
-    # Without this setting, a trigger rejects the status change.
-    await session.execute(text("SET LOCAL dzifa.allow_status_change = 'on'"))
-    order.status = event.status
-    order.updated_at = event.at = datetime.now(UTC)
-    order.events.append(event)
+    await allow_status_changes(session)
+    record_event(order, event)
     if order.customer:
         await notify_status_change(session, profile=order.customer, order=order, event=event)
     if event.status is OrderStatus.CANCELLED:
-        await restore_stock(session, order=order)
+        await restore_stock(session, orders=[order])
     await session.flush()
 
 
-async def restore_stock(session: AsyncSession, *, order: Order) -> None:
-    quantities = {line.product_id: line.qty for line in order.lines}
+async def allow_status_changes(session: AsyncSession) -> None:
+    """Without this setting, a trigger rejects a change of orders.status."""
+    await session.execute(text("SET LOCAL dzifa.allow_status_change = 'on'"))
+
+
+def record_event(order: Order, event: OrderEvent) -> None:
+    order.status = event.status
+    order.updated_at = event.at = datetime.now(UTC)
+    order.events.append(event)
+
+
+async def restore_stock(session: AsyncSession, *, orders: Iterable[Order]) -> None:
+    quantities = sum_quantities(line for order in orders for line in order.lines)
     await lock_products(session, product_ids=quantities)
     await apply_stock_deltas(session, deltas=quantities)

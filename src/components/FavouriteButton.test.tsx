@@ -1,15 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
+import {holdRequests} from '@/testing/holdRequests';
 import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
 
 import {buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
 import {favouriteData} from '../../dev/inMemoryApi/favourites';
-import {
-  disconnectNetwork,
-  recordRequests,
-  refuseNextRequest,
-  suspendNextRequest,
-} from '../../dev/inMemoryApi/server';
+import {disconnectNetwork, recordRequests, refuseNextRequest} from '../../dev/inMemoryApi/server';
 import * as IconModule from './Icon';
 
 const ADD_LABEL = 'Add Rattan Mirror to favourites';
@@ -30,13 +26,13 @@ beforeEach(() => {
 });
 
 it('fills the heart before the server answers', async () => {
-  const resumeRequest = suspendNextRequest('put', '/favourites/:id');
+  const {releaseRequests} = holdRequests('/favourites/:id');
   await renderProductList();
 
   await pressButton(ADD_LABEL);
 
   expect(await screen.findByRole('button', {name: REMOVE_LABEL})).toBeVisible();
-  resumeRequest();
+  releaseRequests();
   await waitFor(() => expect(favouriteData.products).toEqual([mirror]));
 });
 
@@ -61,14 +57,28 @@ it('rolls back a failed removal', async () => {
   expect(screen.getByRole('button', {name: REMOVE_LABEL})).toBeVisible();
 });
 
-it('ends in the state of the last tap when the first request is the slowest', async () => {
-  const resumeRequest = suspendNextRequest('put', '/favourites/:id');
+it('sends the second of two rapid taps only after the first is answered', async () => {
+  const {heldRequests, releaseRequests} = holdRequests('/favourites/:id');
   const {store} = await renderProductList();
 
   await pressButton(ADD_LABEL);
   await pressButton(REMOVE_LABEL);
   await screen.findByRole('button', {name: ADD_LABEL});
-  resumeRequest();
+
+  const sentMethods = heldRequests.map(({method}) => method);
+  releaseRequests();
+  await waitForIdleApi(store);
+  expect(sentMethods).toEqual(['PUT']);
+});
+
+it('ends in the state of the last tap', async () => {
+  const {releaseRequests} = holdRequests('/favourites/:id');
+  const {store} = await renderProductList();
+
+  await pressButton(ADD_LABEL);
+  await pressButton(REMOVE_LABEL);
+  await screen.findByRole('button', {name: ADD_LABEL});
+  releaseRequests();
 
   await waitForIdleApi(store);
   expect(favouriteData.products).toEqual([]);

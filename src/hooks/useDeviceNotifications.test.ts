@@ -6,12 +6,14 @@ import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/
 import {sendSocketMessage} from '@/testing/sockets';
 
 import {buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
+import {buildDesignRequest, designRequestData} from '../../dev/inMemoryApi/designRequests';
 import {buildNotification, notificationData} from '../../dev/inMemoryApi/notifications';
 import {buildOrder, orderData} from '../../dev/inMemoryApi/orders';
 import {createStandInServices} from '../../dev/standInServices';
 
 const order = buildOrder();
 const product = buildProduct({description: 'Woven by hand.'});
+const designRequest = buildDesignRequest({status: 'answered', reply: 'Try a jute rug.'});
 const orderReady = buildNotification({title: 'Ready', subject_id: order.id});
 
 let deviceServices = createStandInServices();
@@ -38,6 +40,7 @@ async function pressDisplayedNotification() {
 
 beforeEach(async () => {
   orderData.orders = [order];
+  designRequestData.requests = [designRequest];
   catalogData.products = [product];
   deviceServices = createStandInServices();
   await deviceServices.notifications.setPermission('granted');
@@ -98,6 +101,7 @@ describe('display', () => {
 describe('a press', () => {
   it.each([
     ['order', order.id, order.number],
+    ['design_request', designRequest.id, 'Try a jute rug.'],
     ['product', product.id, 'Woven by hand.'],
     ['favourites', null, 'No favourites yet'],
   ] as const)('opens its %s', async (subject_type, subject_id, expectedText) => {

@@ -7,6 +7,7 @@ import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
 import {closeSocket, findOpenSocket, sendSocketMessage} from '@/testing/sockets';
 
 import {accountData, SESSION_TOKEN} from '../../dev/inMemoryApi/account';
+import {buildDesignRequest, designRequestData} from '../../dev/inMemoryApi/designRequests';
 import {notificationData} from '../../dev/inMemoryApi/notifications';
 import {buildOrder, orderData} from '../../dev/inMemoryApi/orders';
 import {disconnectNetwork, refuseNextRequest} from '../../dev/inMemoryApi/server';
@@ -150,4 +151,17 @@ describe('orders', () => {
 
     expect(await screen.findByText(order.number)).toBeVisible();
   });
+});
+
+it('shows the reply in an open My requests after design_request_updated', async () => {
+  const request = buildDesignRequest();
+  designRequestData.requests = [request];
+  const {store} = await renderAccount();
+  await pressButton('My requests');
+  await waitForIdleApi(store);
+  designRequestData.requests = [{...request, status: 'answered', reply: 'Try a jute rug.'}];
+
+  await sendSocketMessage({type: 'design_request_updated', design_request_id: request.id});
+
+  expect(await screen.findByText('Try a jute rug.')).toBeVisible();
 });

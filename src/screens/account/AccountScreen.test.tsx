@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
+import {holdRequests} from '@/testing/holdRequests';
 import {pressButton, renderApp} from '@/testing/renderApp';
 import {API_URL} from '@/utils/apiUrl';
 
@@ -11,7 +12,6 @@ import {
   disconnectNetwork,
   recordRequests,
   refuseNextRequest,
-  suspendNextRequest,
 } from '../../../dev/inMemoryApi/server';
 
 const renderAccount = () => renderApp({tab: 'AccountTab', isSignedIn: true});
@@ -74,7 +74,7 @@ describe('Sign out', () => {
 
   it.each([
     ['offline', disconnectNetwork],
-    ['when the server does not answer', () => suspendNextRequest('post', '/auth/sign-out')],
+    ['when the server does not answer', () => holdRequests('/auth/sign-out')],
   ])('works %s', async (_case, breakConnection) => {
     breakConnection();
     const {store} = await renderAccount();

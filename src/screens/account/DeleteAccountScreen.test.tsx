@@ -1,13 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {holdRequests} from '@/testing/holdRequests';
 import {pressButton, renderApp} from '@/testing/renderApp';
 import {closeSocket} from '@/testing/sockets';
 
-import {
-  disconnectNetwork,
-  refuseNextRequest,
-  suspendNextRequest,
-} from '../../../dev/inMemoryApi/server';
+import {disconnectNetwork, refuseNextRequest} from '../../../dev/inMemoryApi/server';
 
 const getDeleteButton = () => screen.getByRole('button', {name: 'Delete my account'});
 
@@ -18,14 +15,14 @@ async function typeConfirmation(text: string) {
   return app;
 }
 
-it.each(['', 'DELET', 'delete'])('is disabled for the text "%s"', async text => {
+it.each(['', 'DELET', 'DELETED'])('is disabled for the text "%s"', async text => {
   await typeConfirmation(text);
 
   expect(getDeleteButton()).toBeDisabled();
 });
 
-it('accepts the space that a keyboard adds after a word', async () => {
-  await typeConfirmation('DELETE ');
+it.each(['DELETE ', 'Delete'])('is enabled for the text "%s"', async text => {
+  await typeConfirmation(text);
 
   expect(getDeleteButton()).toBeEnabled();
 });
@@ -40,12 +37,12 @@ it('signs out and opens Shop', async () => {
 });
 
 it('confirms the deletion when the socket closes before the response', async () => {
-  const resumeRequest = suspendNextRequest('delete', '/account');
+  const {releaseRequests} = holdRequests('/account');
   await typeConfirmation('DELETE');
   fireEvent.press(getDeleteButton());
 
   await closeSocket(4401);
-  resumeRequest();
+  releaseRequests();
 
   expect(await screen.findByText('Your account has been deleted')).toBeVisible();
 });

@@ -80,7 +80,7 @@ function DeletionForm({onDeleted}: {onDeleted: () => void}) {
         <Button
           variant="destructive"
           label={t('account.deletion.submit')}
-          isDisabled={isOffline || confirmationText.trim() !== CONFIRMATION_WORD}
+          isDisabled={isOffline || confirmationText.trim().toUpperCase() !== CONFIRMATION_WORD}
           isBusy={isLoading}
           onPress={submitDeletion}
         />

@@ -32,9 +32,7 @@ export function ProfileCard() {
         <Icon name="account" size={30} color="on-accent" />
       </View>
       <View accessible className="flex-1">
-        <AppText variant="title" numberOfLines={2}>
-          {profile.display_name ?? t('account.unnamed')}
-        </AppText>
+        <AppText variant="section">{profile.display_name ?? t('account.unnamed')}</AppText>
         <AppText color="muted">{formatPhone(profile.phone)}</AppText>
       </View>
     </Card>

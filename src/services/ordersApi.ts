@@ -26,6 +26,5 @@ export const {
   useCancelOrderMutation,
   useGetOrderQuery,
   useListOrderPagesInfiniteQuery,
-  useSubmitOrderMutation,
   useUpdateOrderMutation,
 } = ordersApi;

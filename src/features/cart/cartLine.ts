@@ -10,6 +10,8 @@ export const cartLineSchema = z.object({
   qty: z.int(),
   added_price_pesewas: z.int(),
   bundle_id: z.optional(z.string()),
+  // The qty in a submitted order whose outcome is unknown.
+  submitted_qty: z.optional(z.int()),
   // The latest known values, so that a line keeps its name offline or after withdrawal.
   product: z.object({
     name: z.string(),

@@ -1,10 +1,12 @@
 import {createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 
+import {isOrderOpen} from '@/features/orders/orderStatus';
 import {persistSlice} from '@/features/persistence/persistSlice';
-import {hasErrorCode} from '@/services/apiError';
+import {endSession} from '@/features/session/sessionSlice';
+import {hasErrorCode, isRefusal} from '@/services/apiError';
 import {catalogApi} from '@/services/catalogApi';
-import type {Order, Product} from '@/services/generatedApi';
+import type {Order, OrderInput, Product} from '@/services/generatedApi';
 import {ordersApi} from '@/services/ordersApi';
 
 import {
@@ -37,13 +39,36 @@ function updateSnapshot(
 }
 
 function applyCurrentProducts(state: CartState, requestedIds: string[], products: Product[]) {
-  for (const productId of requestedIds) {
-    const product = products.find(({id}) => id === productId);
-    updateSnapshot(state, productId, product ? createProductSnapshot(product) : {active: false});
+  for (const line of state.lines.filter(({product_id}) => requestedIds.includes(product_id))) {
+    const product = products.find(({id}) => id === line.product_id);
+    if (product) {
+      // The customer's own order may hold the missing units, and its retry must stay possible.
+      const stockQty = Math.max(product.stock_qty, line.submitted_qty ?? 0);
+      line.product = {...createProductSnapshot(product), stock_qty: stockQty};
+    } else {
+      line.product.active = false;
+    }
+  }
+}
+
+function setSubmittedQuantities(state: CartState, orderInput: OrderInput) {
+  for (const line of state.lines) {
+    line.submitted_qty = orderInput.lines.find(
+      ({product_id}) => product_id === line.product_id,
+    )?.qty;
+  }
+}
+
+function clearSubmittedQuantities(state: CartState) {
+  for (const line of state.lines) {
+    delete line.submitted_qty;
   }
 }
 
 function applyCheckoutRefusal(state: CartState, error: unknown) {
+  if (isRefusal(error)) {
+    clearSubmittedQuantities(state);
+  }
   if (hasErrorCode(error, 'price_changed')) {
     for (const {product_id, price_pesewas} of error.prices) {
       updateSnapshot(state, product_id, {price_pesewas});
@@ -95,15 +120,22 @@ const cartSlice = createSlice({
   },
   extraReducers: builder =>
     builder
+      .addCase(endSession, clearSubmittedQuantities)
       .addMatcher(catalogApi.endpoints.listProductsByIds.matchFulfilled, (state, {meta, payload}) =>
         applyCurrentProducts(state, meta.arg.originalArgs, payload),
+      )
+      .addMatcher(ordersApi.endpoints.submitOrder.matchPending, (state, {meta}) =>
+        setSubmittedQuantities(state, meta.arg.originalArgs.orderInput),
       )
       .addMatcher(ordersApi.endpoints.submitOrder.matchRejected, (state, {payload}) =>
         applyCheckoutRefusal(state, payload),
       )
-      .addMatcher(ordersApi.endpoints.submitOrder.matchFulfilled, (state, {payload}) =>
-        removeOrderedUnits(state, payload),
-      ),
+      .addMatcher(ordersApi.endpoints.submitOrder.matchFulfilled, (state, {payload: order}) => {
+        clearSubmittedQuantities(state);
+        if (isOrderOpen(order)) {
+          removeOrderedUnits(state, order);
+        }
+      }),
   selectors: {
     selectCartLines: state => state.lines,
     selectCartLine: findLine,

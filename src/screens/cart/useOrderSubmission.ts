@@ -3,43 +3,50 @@ import {useRef} from 'react';
 
 import {buildOrderInput, type CollectionDetails} from '@/features/cart/buildOrderInput';
 import {selectOrderableLines} from '@/features/cart/cartSlice';
-import {sendWithIdempotencyKey} from '@/features/idempotency/idempotencySlice';
+import {placeOrder} from '@/features/orders/placeOrder';
 import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
-import {ordersApi, useSubmitOrderMutation} from '@/services/ordersApi';
+import {hasErrorCode} from '@/services/apiError';
+import type {Order} from '@/services/generatedApi';
+import {ordersApi} from '@/services/ordersApi';
 
-/** Returns a function that submits the cart as displayed. It rejects with the API's error. */
+/**
+ * Returns a function that submits the cart as displayed. It rejects with the API's error, except
+ * for a 401, which SignInGate shows until the next sign-in.
+ */
 export function useOrderSubmission(): (details: CollectionDetails) => Promise<void> {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const lines = useAppSelector(selectOrderableLines);
-  const [submitOrder] = useSubmitOrderMutation();
   // A second tap can arrive before the render that disables the button.
-  const isSubmitting = useRef(false);
+  const pendingSubmission = useRef<Promise<void> | null>(null);
 
-  return async details => {
-    if (isSubmitting.current) {
-      return;
+  function openConfirmation(order: Order) {
+    const params = {orderId: order.id};
+    dispatch(
+      ordersApi.util.upsertQueryEntries([{endpointName: 'getOrder', arg: params, value: order}]),
+    );
+    if (navigation.isFocused()) {
+      // Replacing the screen keeps Back from returning to a submitted review.
+      navigation.dispatch(StackActions.replace('OrderConfirmation', params));
+    } else {
+      navigation.navigate('OrderConfirmation', params);
     }
-    isSubmitting.current = true;
+  }
+
+  async function submitCart(details: CollectionDetails) {
     try {
-      const orderInput = buildOrderInput(lines, details);
-      const order = await dispatch(
-        sendWithIdempotencyKey('order', key =>
-          submitOrder({'Idempotency-Key': key, orderInput}).unwrap(),
-        ),
-      );
-      const params = {orderId: order.id};
-      dispatch(
-        ordersApi.util.upsertQueryEntries([{endpointName: 'getOrder', arg: params, value: order}]),
-      );
-      if (navigation.isFocused()) {
-        // Replacing the screen keeps Back from returning to a submitted review.
-        navigation.dispatch(StackActions.replace('OrderConfirmation', params));
-      } else {
-        navigation.navigate('OrderConfirmation', params);
+      openConfirmation(await dispatch(placeOrder(buildOrderInput(lines, details))));
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthorized')) {
+        throw error;
       }
     } finally {
-      isSubmitting.current = false;
+      pendingSubmission.current = null;
     }
+  }
+
+  return details => {
+    pendingSubmission.current ??= submitCart(details);
+    return pendingSubmission.current;
   };
 }

@@ -84,6 +84,9 @@ export const orderHandlers = [
   http.post<never, OrderInput>(getRouteUrl('/orders'), async ({request}) => {
     const input = await request.json();
     const order = buildOrder({
+      number: `DZ-270108-${String(orderData.orders.length + 1).padStart(4, '0')}`,
+      showroom_id: input.showroom_id,
+      showroom: catalogData.showrooms.find(({id}) => id === input.showroom_id),
       collector_name: input.collector_name || null,
       note: input.note || null,
       subtotal_pesewas: input.subtotal_pesewas,

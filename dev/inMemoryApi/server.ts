@@ -4,6 +4,7 @@ import {setupServer} from 'msw/node';
 import type {Health} from '@/services/generatedApi';
 
 import {accountHandlers} from './account';
+import {accountDeletionHandlers} from './accountDeletion';
 import {albumHandlers} from './albums';
 import {catalogHandlers} from './catalog';
 import {designRequestHandlers} from './designRequests';
@@ -18,6 +19,7 @@ type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
 export const apiServer = setupServer(
   http.get(getRouteUrl('/health'), () => HttpResponse.json<Health>({status: 'ok'})),
   ...accountHandlers,
+  ...accountDeletionHandlers,
   ...albumHandlers,
   ...catalogHandlers,
   ...designRequestHandlers,

@@ -1,4 +1,15 @@
 import {expect, test} from './support/fixtures';
+import type {Shopper} from './support/Shopper';
+
+const ERROR_COLOR = 'rgb(190, 18, 60)';
+
+async function submitAndLoseResponse(shopper: Shopper) {
+  const {page} = shopper;
+  await page.route('**/orders', route => route.fetch().then(() => route.abort()), {times: 1});
+  await page.getByRole('checkbox').click();
+  await shopper.getButton('Submit order').click();
+  await expect(shopper.getText(/^We couldn’t confirm your order/)).toBeVisible();
+}
 
 test('checkout leads a guest through sign-in to the review', async ({shopper}) => {
   await shopper.addProduct('Potted Aloe');
@@ -21,6 +32,7 @@ test.describe('as a customer', () => {
     await shopper.getButton('Submit order').click();
 
     await expect(shopper.getText('Tick this box to submit your order.')).toBeInViewport();
+    await expect(page.getByRole('checkbox')).toHaveCSS('border-color', ERROR_COLOR);
     expect(requestMethods).not.toContain('POST');
   });
 
@@ -53,14 +65,11 @@ test.describe('as a customer', () => {
     await expect(shopper.getSubtotalBar()).toContainText('GHS 1,100.00');
   });
 
-  test('a retry after a lost response makes one order', async ({shopper, staffApi, page}) => {
+  test('a retry after a lost response makes one order', async ({shopper, staffApi}) => {
     const product = await staffApi.createProduct({stock_qty: 10});
     await shopper.addProduct(product.name);
     await shopper.startCheckout();
-    await page.route('**/orders', route => route.fetch().then(() => route.abort()), {times: 1});
-    await page.getByRole('checkbox').click();
-    await shopper.getButton('Submit order').click();
-    await expect(shopper.getText(/^We couldn’t confirm your order/)).toBeVisible();
+    await submitAndLoseResponse(shopper);
 
     await shopper.getButton('Submit order').click();
 
@@ -68,5 +77,24 @@ test.describe('as a customer', () => {
     expect(await staffApi.sendRequest('GET', `/products/${product.id}`)).toMatchObject({
       stock_qty: 9,
     });
+  });
+
+  test('cancelling the order of a lost response allows a new one', async ({shopper, staffApi}) => {
+    await shopper.addProduct((await staffApi.createProduct()).name);
+    await shopper.startCheckout();
+    await submitAndLoseResponse(shopper);
+    await shopper.getButton('Back').click();
+    await shopper.openTab('Account');
+    await shopper.getButton('Orders').click();
+    await shopper.getButton(/DZ-/).click();
+    await shopper.getButton('Cancel order').click();
+    await shopper.getButton('Yes, cancel order').click();
+    await expect(shopper.getText('Total')).toBeVisible();
+    const cancelledNumber = await shopper.getText(/^DZ-/).innerText();
+
+    await shopper.startCheckout();
+    const orderNumber = await shopper.submitReview();
+
+    expect(orderNumber).not.toBe(cancelledNumber);
   });
 });

@@ -7,7 +7,7 @@ import type {OrderStatus} from '@/services/generatedApi';
 import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
 
 import {buildProduct, catalogData, SHOWROOM} from '../../../dev/inMemoryApi/catalog';
-import {buildOrder, buildOrderLine, orderData} from '../../../dev/inMemoryApi/orders';
+import {buildOrder, buildOrderLine} from '../../../dev/inMemoryApi/orders';
 import {getRouteUrl} from '../../../dev/inMemoryApi/responses';
 import {
   apiServer,

@@ -1,10 +1,13 @@
-import type {ReactNode} from 'react';
+import {useIsFocused} from '@react-navigation/native';
+import {type ReactNode, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, Pressable, ScrollView, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
+import {KeyboardAwareScrollView} from './KeyboardAwareScrollView';
 
 type Props = {title: string; isOpen: boolean; onClose: () => void; children: ReactNode};
 
@@ -12,17 +15,36 @@ type Props = {title: string; isOpen: boolean; onClose: () => void; children: Rea
 export function BottomSheet({title, isOpen, onClose, children}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  // A Modal would stay above the screen that a notification or a link opens.
+  const isVisible = useIsFocused() && isOpen;
+
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       onRequestClose={onClose}
       aria-label={title}
-      animationType="fade"
+      animationType={isMotionReduced ? 'none' : 'fade'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent>
-      <View className="flex-1 bg-scrim/60" style={{paddingTop: insets.top}}>
-        <KeyboardAvoidingView behavior="padding" className="flex-1">
+      <View
+        className="flex-1 bg-scrim/60"
+        style={{paddingTop: insets.top}}
+        // A flattened view is not its children's native parent, and so gets no escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          className="flex-1">
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -37,9 +59,9 @@ export function BottomSheet({title, isOpen, onClose, children}: Props) {
               </AppText>
               <IconButton icon="close" label={t('common.close')} onPress={onClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled">
+            <KeyboardAwareScrollView>
               <View className="gap-4 px-4 pb-6 pt-2">{children}</View>
-            </ScrollView>
+            </KeyboardAwareScrollView>
           </View>
         </KeyboardAvoidingView>
       </View>

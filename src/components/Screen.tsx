@@ -19,7 +19,11 @@ export function Screen({header, children}: Props) {
   const paddingBottom = hasTabBar ? 0 : insets.bottom;
   return (
     // Android's edge-to-edge window does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" className="flex-1">
+    // The keyboard covers the bottom inset, so the offset subtracts paddingBottom.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-paddingBottom}
+      className="flex-1">
       <ScreenHeader>{header}</ScreenHeader>
       <OfflineBanner />
       <View className="flex-1" style={{paddingBottom}}>

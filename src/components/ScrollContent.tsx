@@ -1,5 +1,7 @@
 import type {ReactNode, Ref} from 'react';
-import {ScrollView, type ScrollViewProps, View} from 'react-native';
+import {type ScrollView, type ScrollViewProps, View} from 'react-native';
+
+import {KeyboardAwareScrollView} from './KeyboardAwareScrollView';
 
 type Props = Pick<ScrollViewProps, 'refreshControl'> & {
   /** Drawn edge to edge above the padded children. */
@@ -11,9 +13,9 @@ type Props = Pick<ScrollViewProps, 'refreshControl'> & {
 /** A screen's scrolling body, with the standard margin and the gap between sections. */
 export function ScrollContent({hero, children, ...scrollProps}: Props) {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" {...scrollProps}>
+    <KeyboardAwareScrollView {...scrollProps}>
       {hero}
       <View className="gap-6 px-4 pb-12 pt-4">{children}</View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }

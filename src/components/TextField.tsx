@@ -1,10 +1,11 @@
-import {type Ref, useState} from 'react';
-import {TextInput, type TextInputProps, View} from 'react-native';
+import {type Ref, use, useRef, useState} from 'react';
+import {Keyboard, TextInput, type TextInputProps, View} from 'react-native';
 
 import {usePalette} from '@/theme/usePalette';
 
 import {AppText} from './AppText';
 import {FieldError} from './FieldError';
+import {FieldScrollerContext} from './KeyboardAwareScrollView';
 
 export type TextFieldProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & {
   label: string;
@@ -21,18 +22,36 @@ export function getFieldBorderClass(state: {hasError?: boolean; isFocused?: bool
 
 export function TextField({label, error, ...inputProps}: TextFieldProps) {
   const palette = usePalette();
+  const fieldScroller = use(FieldScrollerContext);
+  const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
   const borderClass = getFieldBorderClass({hasError: Boolean(error), isFocused});
-  const heightClass = inputProps.multiline ? 'min-h-28 py-4' : 'min-h-14';
+  // Past the maximum height the text scrolls inside the field, so the caret stays in view.
+  const heightClass = inputProps.multiline ? 'max-h-36 min-h-28 py-4' : 'min-h-14';
+
+  function handleFocus() {
+    setIsFocused(true);
+    fieldScroller?.setFocusedField(fieldRef.current);
+    // An open keyboard causes no further layout event.
+    if (Keyboard.isVisible()) {
+      fieldScroller?.scrollToFocusedField();
+    }
+  }
+
+  function handleBlur() {
+    setIsFocused(false);
+    fieldScroller?.setFocusedField(null);
+  }
+
   return (
-    <View className="gap-2">
+    <View ref={fieldRef} className="gap-2">
       <AppText variant="label">{label}</AppText>
       <TextInput
         aria-label={label}
         placeholderTextColor={palette.muted}
         textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
         className={`rounded-field border-[1.5px] bg-surface px-4 text-[16px] text-foreground ${heightClass} ${borderClass}`}
         {...inputProps}
       />

@@ -47,6 +47,15 @@ it('gives every class in src/ an effect on the phone', () => {
   expect(usages.filter(({className}) => !hasNativeEffect(className))).toEqual([]);
 });
 
+// NativeWind remounts a component that gains such a class after its first render.
+it('uses no class that sets a variable, an animation or a container', () => {
+  const remountingRules = Object.entries(stylesheet.rules ?? {}).filter(
+    ([, ruleSet]) => ruleSet.variables || ruleSet.animation || ruleSet.container,
+  );
+
+  expect(remountingRules).toEqual([]);
+});
+
 describe.each([
   {scheme: 'light', palette: lightPalette, accentTintAlpha: '14'},
   {scheme: 'dark', palette: darkPalette, accentTintAlpha: '1F'},

@@ -2,10 +2,11 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
+from datetime import timedelta
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, any_, delete, func, literal, select
+from sqlalchemy import ARRAY, Exists, Text, any_, delete, func, literal, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,10 +17,13 @@ from dzifa.formatting import truncate_text
 from dzifa.money import format_cedis
 from dzifa.notifications.models import NotificationKind, SubjectType
 from dzifa.notifications.service import NotificationContent, notify_customer
+from dzifa.orders.models import Order, OrderLine, OrderStatus
 
 MAX_PRODUCT_NAME_LENGTH = 80
 # Requests get the event loop between batches.
 PROFILE_BATCH_SIZE = 200
+# A restock this soon after a cancellation is attributed to that cancellation.
+CANCELLATION_WINDOW = timedelta(minutes=1)
 
 
 class FavouriteChange(NamedTuple):
@@ -30,10 +34,26 @@ class FavouriteChange(NamedTuple):
     was_available: bool
 
 
+def build_own_cancellation_condition() -> Exists:
+    """Return the condition that the customer's order for a favourite was just cancelled."""
+    return (
+        select(Order.id)
+        .join(Order.lines)
+        .where(
+            Order.profile_id == Favourite.profile_id,
+            OrderLine.product_id == Favourite.product_id,
+            Order.status == OrderStatus.CANCELLED,
+            Order.updated_at > func.now() - CANCELLATION_WINDOW,
+        )
+        .exists()
+    )
+
+
 async def consume_changes(session: AsyncSession) -> dict[str, list[FavouriteChange]]:
     """Delete every ProductChange, and return the changes that merit an alert by profile id.
 
-    One statement sees either all or none of the changes of an import.
+    One statement sees either all or none of the changes of an import. The restock from a
+    cancelled order is omitted for the customer of that order.
     """
     deleted_changes = delete(ProductChange).returning(*ProductChange.__table__.columns).cte()
     rows = await session.execute(
@@ -49,6 +69,7 @@ async def consume_changes(session: AsyncSession) -> dict[str, list[FavouriteChan
         .join(deleted_changes, deleted_changes.c.product_id == Product.id)
         .where(Product.active, Product.stock_qty > 0)
         .where(Favourite.created_at < deleted_changes.c.changed_at)
+        .where(deleted_changes.c.was_available | ~build_own_cancellation_condition())
         # Keep the earliest change of each favourite, so that a reverted edit makes no alert.
         .ext(distinct_on(Favourite.profile_id, Product.id))
         .order_by(Favourite.profile_id, Product.id, deleted_changes.c.id)

@@ -152,3 +152,68 @@ async def test_import_makes_one_alert(
     await run_alert_job()
 
     assert [alert["title"] for alert in await list_notifications()] == ["2 favourites are cheaper"]
+
+
+async def test_own_cancellation_makes_no_alert(
+    customer_client, create_favourite, submit_order, run_alert_job, list_notifications
+):
+    order = await submit_order(await create_favourite(stock_qty=1))
+    await run_alert_job()
+
+    await customer_client.post(f"/orders/{order['id']}/cancel")
+    await run_alert_job()
+
+    assert [item["kind"] for item in await list_notifications()] == ["order_cancelled"]
+
+
+async def test_staff_cancellation_makes_no_alert_for_customer_of_order(
+    create_favourite, submit_order, advance_order, run_alert_job, list_notifications
+):
+    order = await submit_order(await create_favourite(stock_qty=1))
+    await run_alert_job()
+
+    await advance_order(order, "cancelled")
+    await run_alert_job()
+
+    assert [item["kind"] for item in await list_notifications()] == ["order_cancelled"]
+
+
+async def test_cancellation_makes_alert_for_other_customer(
+    other_customer_client, create_product, submit_order, advance_order, run_alert_job
+):
+    product = await create_product(stock_qty=1)
+    order = await submit_order(product)
+    await other_customer_client.put(f"/favourites/{product.id}")
+
+    await advance_order(order, "cancelled")
+    await run_alert_job()
+
+    [alert] = (await other_customer_client.get("/notifications")).json()["items"]
+    assert alert["kind"] == "back_in_stock"
+
+
+async def test_restock_long_after_cancellation_makes_alert(
+    create_favourite, submit_order, advance_order, execute_sql, run_alert_job, list_notifications
+):
+    await advance_order(await submit_order(await create_favourite(stock_qty=5)), "cancelled")
+    await execute_sql("UPDATE orders SET updated_at = updated_at - interval '1 hour'")
+    await execute_sql("UPDATE products SET stock_qty = 0")
+    await run_alert_job()
+
+    await execute_sql("UPDATE products SET stock_qty = 4")
+    await run_alert_job()
+
+    assert (await list_notifications())[0]["kind"] == "back_in_stock"
+
+
+async def test_price_drop_just_after_cancellation_makes_alert(
+    create_favourite, submit_order, advance_order, execute_sql, run_alert_job, list_notifications
+):
+    order = await submit_order(await create_favourite(stock_qty=1))
+    await run_alert_job()
+    await advance_order(order, "cancelled")
+
+    await execute_sql("UPDATE products SET price_pesewas = 1")
+    await run_alert_job()
+
+    assert (await list_notifications())[0]["kind"] == "price_drop"

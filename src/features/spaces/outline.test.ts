@@ -39,3 +39,16 @@ it('gives no size to a product without dimensions', () => {
 
   expect(outline.productSize).toEqual({width: 0, height: 0});
 });
+
+it.each([
+  {limits: {width_cm: 90, depth_cm: null, height_cm: 200}, expectedView: 'front'},
+  {limits: {width_cm: null, depth_cm: null, height_cm: 200}, expectedView: 'front'},
+  {limits: {width_cm: null, depth_cm: 45, height_cm: null}, expectedView: 'top'},
+])(
+  'shows $limits from the $expectedView for a product without dimensions',
+  ({limits, expectedView}) => {
+    const product = {width_cm: null, depth_cm: null, height_cm: null};
+
+    expect(buildOutline(product, limits, 100).view).toBe(expectedView);
+  },
+);

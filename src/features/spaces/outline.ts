@@ -21,8 +21,11 @@ function chooseProjection(product: Dimensions, space: Dimensions): Projection {
       return product.width_cm === null ? SIDE : TOP;
     case 'height_cm':
       return product.width_cm === null ? SIDE : FRONT;
-    default:
+    case 'width_cm':
       return product.height_cm === null ? TOP : FRONT;
+    default:
+      // No axis has both lengths, so the view shows the limits of the space.
+      return space.height_cm === null ? TOP : FRONT;
   }
 }
 

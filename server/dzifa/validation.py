@@ -1,7 +1,8 @@
 """Validation against the API's schemas for input from forms and spreadsheets."""
 
-from collections.abc import Hashable, Iterable
-from typing import TypeVar
+from collections.abc import Callable, Hashable, Iterable
+from functools import cache
+from typing import Any, TypeVar
 
 from pydantic import TypeAdapter, ValidationError
 from pydantic_core import PydanticCustomError
@@ -10,11 +11,15 @@ from dzifa.errors import InvalidInputError
 
 InputT = TypeVar("InputT")
 
+# Building the adapter of a TypedDict takes milliseconds.
+get_type_adapter: Callable[[Any], TypeAdapter[Any]] = cache(TypeAdapter)
+
 
 def validate_input(schema: type[InputT], values: object) -> InputT:
     """Raises InvalidInputError with the field names of the JSON API, such as `items.0.qty`."""
+    adapter: TypeAdapter[InputT] = get_type_adapter(schema)
     try:
-        return TypeAdapter(schema).validate_python(values)
+        return adapter.validate_python(values)
     except ValidationError as error:
         raise InvalidInputError(
             {".".join(map(str, problem["loc"])): problem["msg"] for problem in error.errors()}

@@ -12,6 +12,14 @@ const VARIANTS = {
   text: {classes: 'min-h-11', color: 'accent-text'},
 } as const;
 
+// Not a lower opacity: a disabled label can carry information, such as the resend countdown.
+const DISABLED_VARIANTS = {
+  primary: {classes: 'min-h-14 bg-placeholder', color: 'muted'},
+  outline: {classes: 'min-h-14 border border-placeholder', color: 'muted'},
+  destructive: {classes: 'min-h-14 bg-placeholder', color: 'muted'},
+  text: {classes: 'min-h-11', color: 'muted'},
+} as const;
+
 export type ButtonProps = {
   label: string;
   onPress: () => void;
@@ -30,7 +38,7 @@ export function Button({
   isBusy = false,
 }: ButtonProps) {
   const palette = usePalette();
-  const {classes, color} = VARIANTS[variant];
+  const {classes, color} = (isDisabled ? DISABLED_VARIANTS : VARIANTS)[variant];
   return (
     <Pressable
       role="button"
@@ -38,7 +46,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-card px-4 py-2 active:opacity-70 ${classes} ${isDisabled ? 'opacity-50' : ''}`}>
+      className={`flex-row items-center justify-center gap-2 rounded-card px-4 py-2 active:opacity-70 ${classes}`}>
       {isBusy ? (
         <ActivityIndicator color={palette[color]} />
       ) : (

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 
 import {useAnnouncement} from '@/hooks/useAnnouncement';
-import {TINT_CLASSES, type Tone} from '@/theme/tones';
+import {getColorOnTint, TINT_CLASSES, type Tone} from '@/theme/tones';
 
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -22,8 +22,8 @@ export function Notice({message, tone = 'accent-text'}: {message: string; tone?:
       accessible
       role={isAlert ? 'alert' : undefined}
       className={`flex-row gap-2 rounded-field px-3 py-2.5 ${TINT_CLASSES[tone]}`}>
-      <Icon name={TONE_ICONS[tone]} size={18} color={tone} />
-      <AppText variant="chip" color={tone} className="flex-1">
+      <Icon name={TONE_ICONS[tone]} size={18} color={getColorOnTint(tone)} />
+      <AppText variant="chip" color={getColorOnTint(tone)} className="flex-1">
         {message}
       </AppText>
     </View>

@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 
 import type {Showroom} from '@/services/generatedApi';
+import {formatOpeningHours} from '@/utils/openingHours';
 
 import {AppText} from './AppText';
 import {IconTile} from './IconTile';
@@ -13,7 +14,9 @@ export function ShowroomSummary({showroom}: {showroom: Showroom}) {
         <AppText variant="label">{showroom.area}</AppText>
         <AppText variant="strong">{showroom.name}</AppText>
         <AppText variant="supporting">{showroom.address_line}</AppText>
-        <AppText variant="supporting">{showroom.hours}</AppText>
+        <AppText variant="supporting" color="foreground" className="mt-1">
+          {formatOpeningHours(showroom.hours)}
+        </AppText>
       </View>
     </View>
   );

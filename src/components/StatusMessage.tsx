@@ -1,6 +1,6 @@
 import {View} from 'react-native';
 
-import {TINT_CLASSES, type Tone} from '@/theme/tones';
+import {getColorOnTint, TINT_CLASSES, type Tone} from '@/theme/tones';
 
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -13,7 +13,7 @@ export function StatusMessage({icon, title, help, tone = 'accent-text'}: StatusM
     <View className="items-center gap-2">
       <View
         className={`mb-2 h-20 w-20 items-center justify-center rounded-full ${TINT_CLASSES[tone]}`}>
-        <Icon name={icon} size={38} color={tone} />
+        <Icon name={icon} size={38} color={getColorOnTint(tone)} />
       </View>
       <AppText role="heading" variant="title" className="text-center">
         {title}

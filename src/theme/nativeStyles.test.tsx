@@ -58,7 +58,7 @@ it('uses no class that sets a variable, an animation or a container', () => {
 
 describe.each([
   {scheme: 'light', palette: lightPalette, accentTintAlpha: '14'},
-  {scheme: 'dark', palette: darkPalette, accentTintAlpha: '1F'},
+  {scheme: 'dark', palette: darkPalette, accentTintAlpha: '4D'},
 ] as const)('in the $scheme scheme', ({scheme, palette, accentTintAlpha}) => {
   beforeEach(() => act(() => colorScheme.set(scheme)));
 

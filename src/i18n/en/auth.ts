@@ -6,6 +6,12 @@ export const auth = {
   phonePlaceholder: '024 412 3456',
   phoneInvalid: 'Enter a Ghana mobile number, like 024 412 3456.',
   sendCode: 'Send code',
+  benefitsTitle: 'With your account',
+  benefits: {
+    orders: {label: 'Order ahead', help: 'Pay when you collect in Accra.'},
+    favourites: {label: 'Save favourites', help: 'Hear when their prices drop.'},
+    designer: {label: 'Get design advice', help: 'Have pieces picked for your room.'},
+  },
   codeTitle: 'Enter your code',
   codeHelp: 'We sent a 6-digit code to {{phone}}.',
   codeLabel: '6-digit code',

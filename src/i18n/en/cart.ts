@@ -12,6 +12,12 @@ export const cart = {
   skippedCartFull: 'Skipped {{name}}: a cart holds up to {{maxLineCount}} products.',
   reduced: '{{name}} is limited to {{maxQty}} in your cart.',
   remove: 'Remove {{name}}',
+  removal: {
+    title: 'Remove from cart?',
+    message: '{{name}} will be taken out of your cart.',
+    confirm: 'Yes, remove it',
+    dismiss: 'Keep it',
+  },
   priceChanged: 'Price changed from {{oldPrice}} to {{newPrice}}',
   qtyReduced: 'Only {{stockQty}} left. You asked for {{qty}}.',
   soldOut: 'Out of stock. Not in your total.',

@@ -11,6 +11,7 @@ import {useAppSelector} from '@/hooks/storeHooks';
 
 import {CodeStep} from './components/CodeStep';
 import {PhoneStep} from './components/PhoneStep';
+import {SignInBenefits} from './components/SignInBenefits';
 
 export function SignInScreen() {
   const {t} = useTranslation();
@@ -25,7 +26,10 @@ export function SignInScreen() {
       <ScrollContent>
         {isOffline && <Notice message={t('auth.offline')} />}
         {step === 'phone' && (
-          <PhoneStep latestRequest={codeRequest} onCodeSent={() => setStep('code')} />
+          <>
+            <PhoneStep latestRequest={codeRequest} onCodeSent={() => setStep('code')} />
+            <SignInBenefits />
+          </>
         )}
         {step === 'code' && codeRequest && (
           <CodeStep codeRequest={codeRequest} onChangeNumber={() => setStep('phone')} />

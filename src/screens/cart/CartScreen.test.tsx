@@ -33,6 +33,24 @@ it('updates the subtotal when a quantity increases', async () => {
   expect(await findSubtotal('GHS 460.00')).toBeVisible();
 });
 
+it('removes a line after confirmation', async () => {
+  await renderApp({tab: 'CartTab', cart});
+
+  await pressButton('Remove Shea Candle');
+  await pressButton('Yes, remove it');
+
+  expect(await findSubtotal('GHS 80.00')).toBeVisible();
+});
+
+it('keeps a line when its removal is dismissed', async () => {
+  await renderApp({tab: 'CartTab', cart});
+
+  await pressButton('Remove Shea Candle');
+  await pressButton('Keep it');
+
+  expect(await findSubtotal('GHS 380.00')).toBeVisible();
+});
+
 it('keeps its lines after a restart', async () => {
   const {closeApp} = await renderApp({tab: 'CartTab', cart});
   await closeApp();

@@ -1,15 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
+import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {SubtotalBar} from '@/components/SubtotalBar';
-import {selectCartLines, selectSubtotal, selectUnitCount} from '@/features/cart/cartSlice';
+import type {CartLine} from '@/features/cart/cartLine';
+import {
+  removeCartLine,
+  selectCartLines,
+  selectSubtotal,
+  selectUnitCount,
+} from '@/features/cart/cartSlice';
 import {selectIsOffline} from '@/features/connectivity/connectivitySlice';
-import {useAppSelector} from '@/hooks/storeHooks';
+import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
 import {useRequireSignIn} from '@/hooks/useRequireSignIn';
 
 import {CartLineCard} from './components/CartLineCard';
@@ -19,7 +26,7 @@ import {ShowroomSheet} from './components/ShowroomSheet';
 import {useCartRefresh} from './useCartRefresh';
 import {useShowroomSelection} from './useShowroomSelection';
 
-function CartContents() {
+function CartContents({onRemoveLine}: {onRemoveLine: (line: CartLine) => void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const requireSignIn = useRequireSignIn();
@@ -39,7 +46,7 @@ function CartContents() {
         <View className="gap-3">
           {isOffline && <Notice message={t('cart.offline')} />}
           {lines.map(line => (
-            <CartLineCard key={line.product_id} line={line} />
+            <CartLineCard key={line.product_id} line={line} onRemove={onRemoveLine} />
           ))}
         </View>
         <ShowroomSection selection={selection} onPress={() => setSheetOrigin('section')} />
@@ -64,6 +71,38 @@ function CartContents() {
 
 export function CartScreen() {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const isEmpty = useAppSelector(state => selectCartLines(state).length === 0);
-  return <Screen header={t('cart.title')}>{isEmpty ? <EmptyCart /> : <CartContents />}</Screen>;
+  // The line stays set after the sheet closes, so that its name remains during the animation.
+  const [lineToRemove, setLineToRemove] = useState<CartLine>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const requestRemoval = useCallback((line: CartLine) => {
+    setLineToRemove(line);
+    setIsSheetOpen(true);
+  }, []);
+
+  function confirmRemoval(line: CartLine) {
+    dispatch(removeCartLine(line.product_id));
+    setIsSheetOpen(false);
+  }
+
+  return (
+    <Screen header={t('cart.title')}>
+      {isEmpty ? <EmptyCart /> : <CartContents onRemoveLine={requestRemoval} />}
+      {lineToRemove && (
+        <ConfirmationSheet
+          title={t('cart.removal.title')}
+          message={t('cart.removal.message', {name: lineToRemove.product.name})}
+          confirmAction={{
+            label: t('cart.removal.confirm'),
+            onPress: () => confirmRemoval(lineToRemove),
+          }}
+          dismissLabel={t('cart.removal.dismiss')}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
 }

@@ -19,7 +19,7 @@ export function ProductDetailScreen({route}: ScreenProps<'ProductDetail'>) {
   const currentData = latestProduct ?? query.currentData;
 
   return (
-    <Screen header={currentData?.name ?? t('shop.productTitle')}>
+    <Screen header={t('shop.productTitle')}>
       <QueryView
         query={{...query, currentData}}
         skeleton={<DetailSkeleton heroClassName="aspect-square" />}>

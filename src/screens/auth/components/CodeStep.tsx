@@ -64,6 +64,7 @@ export function CodeStep({codeRequest, onChangeNumber}: Props) {
   return (
     <View className="gap-4">
       <StepHeading
+        icon="message-lock-outline"
         title={t('auth.codeTitle')}
         help={t('auth.codeHelp', {phone: formatPhone(phone)})}
       />

@@ -45,7 +45,7 @@ export function PhoneStep({latestRequest, onCodeSent}: Props) {
 
   return (
     <View className="gap-4">
-      <StepHeading title={t('auth.phoneTitle')} help={t('auth.phoneHelp')} />
+      <StepHeading icon="cellphone" title={t('auth.phoneTitle')} help={t('auth.phoneHelp')} />
       <FormTextField
         control={control}
         name="phoneText"

@@ -50,7 +50,7 @@ export function DesignRequestCard({request, onWithdraw}: Props) {
         <DesignRequestSummary request={request} />
         {request.reply ? (
           <View className={`gap-1 rounded-field p-3 ${TINT_CLASSES['accent-text']}`}>
-            <AppText variant="label" color="accent-text">
+            <AppText variant="label" color="on-accent-tint">
               {t('designRequests.reply')}
             </AppText>
             <AppText selectable>{request.reply}</AppText>

@@ -37,7 +37,9 @@ export function ProductDetails({product, bundles}: {product: Product; bundles: B
           </View>
         }>
         <View className="gap-2">
-          <AppText variant="title">{product.name}</AppText>
+          <AppText role="heading" variant="title">
+            {product.name}
+          </AppText>
           <View className="flex-row flex-wrap items-center justify-between gap-3">
             <View className="gap-1">
               <AppText variant="amount" color="accent-text">

@@ -1,24 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {LineSummary} from '@/components/LineSummary';
 import {Notice} from '@/components/Notice';
 import {type CartLine, getOrderableQty, hasPriceChanged} from '@/features/cart/cartLine';
 import {formatPesewas} from '@/utils/money';
 
-/** A cart line, with what has changed about its product since it was added. */
-export function CartLineSummary({line}: {line: CartLine}) {
+/** What has changed about a line's product since it was added. */
+export function CartLineNotices({line}: {line: CartLine}) {
   const {t} = useTranslation();
   const {product} = line;
   const qty = getOrderableQty(line);
   return (
-    <View className="gap-2">
-      <LineSummary
-        name={product.name}
-        thumbnailUrl={product.thumbnail_url}
-        unitPricePesewas={product.price_pesewas}
-        qty={qty}
-      />
+    <>
       {qty === 0 && (
         <Notice tone="error" message={t(product.active ? 'cart.soldOut' : 'cart.withdrawn')} />
       )}
@@ -34,6 +26,6 @@ export function CartLineSummary({line}: {line: CartLine}) {
           })}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -23,11 +23,13 @@ export function LineText({name, unitPricePesewas, qty}: LineTextProps) {
         {name}
       </AppText>
       {qty > 0 && (
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <AppText variant="supporting">
             {t('common.qtyAtPrice', {qty, price: formatPesewas(unitPricePesewas)})}
           </AppText>
-          <AppText variant="price">{formatPesewas(unitPricePesewas * qty)}</AppText>
+          <AppText variant="price" className="grow text-right">
+            {formatPesewas(unitPricePesewas * qty)}
+          </AppText>
         </View>
       )}
     </View>

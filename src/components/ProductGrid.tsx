@@ -5,7 +5,7 @@ import type {Product} from '@/services/generatedApi';
 
 import {CardList, type ListQuery} from './CardList';
 import {ProductCard} from './ProductCard';
-import {Skeleton} from './Skeleton';
+import {PictureCardSkeleton} from './Skeleton';
 
 type Props = {
   products: Product[];
@@ -30,7 +30,7 @@ export function ProductGridSkeleton() {
     <View className="flex-row flex-wrap p-2.5">
       {[0, 1, 2, 3, 4, 5].map(index => (
         <View key={index} className="w-1/2 p-1.5">
-          <Skeleton className="aspect-[3/5] rounded-card" />
+          <PictureCardSkeleton pictureClassName="aspect-square" />
         </View>
       ))}
     </View>

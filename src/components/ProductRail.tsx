@@ -13,7 +13,8 @@ export function ProductRail({products}: {products: Product[]}) {
         data={products}
         keyExtractor={product => product.id}
         renderItem={({item}) => (
-          <View className="w-40">
+          // At this width a third card is partly visible on a 360-point screen.
+          <View className="w-[152px]">
             <ProductCard product={item} />
           </View>
         )}

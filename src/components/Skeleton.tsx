@@ -5,6 +5,8 @@ import {createShimmerPlaceholder} from 'react-native-shimmer-placeholder';
 
 import {usePalette} from '@/theme/usePalette';
 
+import {Card} from './Card';
+
 function HorizontalGradient({colors, style}: {colors: string[]; style: ViewStyle}) {
   const gradient = `linear-gradient(90deg, ${colors.join(', ')})`;
   return <View style={[style, {experimental_backgroundImage: gradient}]} />;
@@ -39,6 +41,31 @@ export function CardListSkeleton({cardClassName}: {cardClassName: string}) {
     <View className="gap-3 p-4">
       {[0, 1, 2, 3].map(index => (
         <Skeleton key={index} className={`rounded-card ${cardClassName}`} />
+      ))}
+    </View>
+  );
+}
+
+/** A card with a picture over three lines. `pictureClassName` sets the picture's shape. */
+export function PictureCardSkeleton({pictureClassName}: {pictureClassName: string}) {
+  return (
+    <Card>
+      <Skeleton className={pictureClassName} />
+      <View className="gap-3 p-4">
+        <View className="h-4 w-4/5 rounded-full bg-placeholder" />
+        <View className="h-4 w-3/5 rounded-full bg-placeholder" />
+        <View className="h-4 w-2/5 rounded-full bg-placeholder" />
+      </View>
+    </Card>
+  );
+}
+
+/** A column of bundle or album cards. */
+export function CoverListSkeleton() {
+  return (
+    <View className="gap-3 p-4">
+      {[0, 1, 2].map(index => (
+        <PictureCardSkeleton key={index} pictureClassName="aspect-[4/3]" />
       ))}
     </View>
   );

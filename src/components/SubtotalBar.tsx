@@ -17,7 +17,7 @@ export function SubtotalBar({label, amountPesewas, action}: Props) {
     <View
       testID="subtotal-bar"
       style={shadows.raised}
-      className="mx-4 -mt-7 mb-3 flex-row flex-wrap items-center gap-x-2 gap-y-2 rounded-bar border border-outline bg-surface p-3">
+      className="mx-4 -mt-7 mb-3 flex-row flex-wrap items-center gap-x-2 gap-y-2 rounded-bar border border-outline bg-surface p-3 dark:border-accent">
       <View accessible className="grow px-2">
         <AppText variant="label">{label}</AppText>
         <AppText variant="amount">{formatPesewas(amountPesewas)}</AppText>

@@ -29,7 +29,7 @@ function ToastCard({toast}: {toast: Toast}) {
       accessible
       role="alert"
       style={[shadows.raised, {top: insets.top}]}
-      className="pointer-events-none absolute inset-x-4 mt-16 flex-row overflow-hidden rounded-card border border-outline bg-surface">
+      className="pointer-events-none absolute inset-x-4 mt-16 flex-row overflow-hidden rounded-card border border-outline bg-surface dark:border-accent">
       <View className={`w-[5px] ${EDGE_CLASSES[toast.tone]}`} />
       <View className="flex-1 flex-row items-center gap-3 p-3">
         <IconTile icon={TONE_ICONS[toast.tone]} tone={toast.tone} />

@@ -15,3 +15,6 @@ i18next.use(initReactI18next).init({
   // React Native renders strings as text, never as markup.
   interpolation: {escapeValue: false},
 });
+
+// `{{price, nowrap}}` keeps a value that contains spaces on one line.
+i18next.services.formatter?.add('nowrap', (value: string) => value.replace(/ /g, '\u00A0'));

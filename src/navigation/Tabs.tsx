@@ -26,7 +26,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const styles = StyleSheet.create({
   bar: {borderTopWidth: 0, paddingTop: 3},
-  badge: {fontSize: 11, fontWeight: '700'},
+  badge: {end: -12, fontSize: 11, fontWeight: '700'},
 });
 
 function createTabOptions(
@@ -51,7 +51,7 @@ function createTabOptions(
         {focused && (
           <View className={`absolute inset-0 rounded-full ${TINT_CLASSES['accent-text']}`} />
         )}
-        <Icon name={focused ? selectedIcon : icon} color={focused ? 'accent-text' : 'muted'} />
+        <Icon name={focused ? selectedIcon : icon} color={focused ? 'on-accent-tint' : 'muted'} />
       </View>
     ),
   };

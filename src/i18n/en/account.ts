@@ -4,7 +4,6 @@ export const account = {
   guestHelp: 'Order for collection, save favourites and follow your orders.',
   unnamed: 'Welcome',
   groups: {shopping: 'Shopping', home: 'Your home', settings: 'Settings'},
-  askDesigner: 'Ask a designer',
   privacy: 'Privacy',
   privacyFailed: 'We couldn’t open your browser',
   signOut: {
@@ -19,8 +18,7 @@ export const account = {
     add: 'Add {{name}} to favourites',
     remove: 'Remove {{name}} from favourites',
     emptyTitle: 'No favourites yet',
-    emptyHelp:
-      'Tap the heart on a piece you like. We’ll tell you if it gets cheaper or comes back in stock.',
+    emptyHelp: 'Tap a heart, and we’ll tell you if that piece gets cheaper or comes back in stock.',
     offline: 'Changing your favourites needs a connection.',
     addFailed: 'We couldn’t save {{name}}',
     removeFailed: 'We couldn’t remove {{name}}',

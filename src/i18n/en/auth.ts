@@ -13,7 +13,7 @@ export const auth = {
     designer: {label: 'Get design advice', help: 'Have pieces picked for your room.'},
   },
   codeTitle: 'Enter your code',
-  codeHelp: 'We sent a 6-digit code to {{phone}}.',
+  codeHelp: 'We sent a 6-digit code to {{phone, nowrap}}.',
   codeLabel: '6-digit code',
   verify: 'Continue',
   resend: 'Resend code',

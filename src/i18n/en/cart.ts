@@ -18,7 +18,7 @@ export const cart = {
     confirm: 'Yes, remove it',
     dismiss: 'Keep it',
   },
-  priceChanged: 'Price changed from {{oldPrice}} to {{newPrice}}',
+  priceChanged: 'Price changed from {{oldPrice, nowrap}} to {{newPrice, nowrap}}',
   qtyReduced: 'Only {{stockQty}} left. You asked for {{qty}}.',
   soldOut: 'Out of stock. Not in your total.',
   withdrawn: 'No longer sold. Not in your total.',

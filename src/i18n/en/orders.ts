@@ -2,7 +2,7 @@ export const orders = {
   title: 'Orders',
   detailTitle: 'Order',
   emptyTitle: 'No orders yet',
-  emptyHelp: 'When you place an order, you can follow it here.',
+  emptyHelp: 'Place an order, then follow it here.',
   progress: 'Progress',
   stepPending: 'Still to come',
   items: 'Items',

@@ -37,7 +37,7 @@ export const shop = {
   searchPromptTitle: 'What are you looking for?',
   searchPromptHelp: 'Type at least {{minLength}} letters of a name, category or style.',
   noMatchesTitle: 'No matches',
-  noMatchesHelp: 'Check the spelling or try a more general word.',
+  noMatchesHelp: 'Check the spelling or try another word.',
   correctedPartialMatchTitle: 'Closest matches for “{{searchText}}”',
   correctedQueryTitle: 'Showing results for “{{searchText}}”',
   partialMatchTitle: 'Closest matches',

@@ -54,11 +54,11 @@ export function AccountScreen() {
           )}
           <SettingsLink
             icon="palette-outline"
-            title={t('account.askDesigner')}
+            title={t('designRequests.ask')}
             onPress={() => navigation.navigate('DesignRequest')}
           />
           <SettingsLink
-            icon="ruler-square"
+            icon="floor-plan"
             title={t('spaces.title')}
             onPress={() => navigation.navigate('Spaces')}
           />

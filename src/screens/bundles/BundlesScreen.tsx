@@ -4,7 +4,7 @@ import {CardList} from '@/components/CardList';
 import {EmptyState} from '@/components/EmptyState';
 import {QueryView} from '@/components/QueryView';
 import {Screen} from '@/components/Screen';
-import {CardListSkeleton} from '@/components/Skeleton';
+import {CoverListSkeleton} from '@/components/Skeleton';
 import {useOpenShop} from '@/hooks/useOpenShop';
 import {useListBundlesQuery} from '@/services/catalogApi';
 
@@ -16,7 +16,7 @@ export function BundlesScreen() {
   const query = useListBundlesQuery();
   return (
     <Screen header={t('bundles.title')}>
-      <QueryView query={query} skeleton={<CardListSkeleton cardClassName="aspect-square" />}>
+      <QueryView query={query} skeleton={<CoverListSkeleton />}>
         {bundles =>
           bundles.length === 0 ? (
             <EmptyState

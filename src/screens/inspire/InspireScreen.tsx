@@ -5,7 +5,7 @@ import {CardList} from '@/components/CardList';
 import {EmptyState} from '@/components/EmptyState';
 import {QueryView} from '@/components/QueryView';
 import {Screen} from '@/components/Screen';
-import {CardListSkeleton} from '@/components/Skeleton';
+import {CoverListSkeleton} from '@/components/Skeleton';
 import {useOpenShop} from '@/hooks/useOpenShop';
 import {useListAlbumsQuery} from '@/services/catalogApi';
 
@@ -24,7 +24,7 @@ export function InspireScreen() {
           <AskDesignerCard />
         </View>
       )}
-      <QueryView query={query} skeleton={<CardListSkeleton cardClassName="aspect-square" />}>
+      <QueryView query={query} skeleton={<CoverListSkeleton />}>
         {albums =>
           hasAlbums ? (
             <CardList

@@ -19,7 +19,7 @@ function OrderList() {
   const query = useListOrderPagesInfiniteQuery();
   const currentData = useAppSelector(state => selectOrderList(state, query.currentData));
   return (
-    <QueryView query={{...query, currentData}} skeleton={<CardListSkeleton cardClassName="h-28" />}>
+    <QueryView query={{...query, currentData}} skeleton={<CardListSkeleton cardClassName="h-32" />}>
       {orders =>
         orders.length === 0 ? (
           <EmptyState

@@ -22,7 +22,7 @@ export function SpacesScreen() {
     <Screen header={t('spaces.title')}>
       {spaces.length === 0 ? (
         <EmptyState
-          icon="tape-measure"
+          icon="floor-plan"
           title={t('spaces.emptyTitle')}
           help={t('spaces.emptyHelp')}
           action={{label: t('spaces.add'), icon: 'plus', onPress: editor.openEditor}}

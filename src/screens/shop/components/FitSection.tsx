@@ -20,7 +20,7 @@ function FitIntroduction() {
   const {t} = useTranslation();
   return (
     <View className="flex-row items-center gap-3 p-4">
-      <IconTile icon="tape-measure" />
+      <IconTile icon="floor-plan" />
       <AppText className="flex-1">{t('spaces.emptyHelp')}</AppText>
     </View>
   );

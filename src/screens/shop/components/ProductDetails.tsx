@@ -58,12 +58,12 @@ export function ProductDetails({product, bundles}: {product: Product; bundles: B
           </View>
         </View>
         <ProductSpecifications product={product} />
-        <FitSection product={product} />
         {product.description !== '' && (
           <Section title={t('shop.description')}>
             <AppText>{product.description}</AppText>
           </Section>
         )}
+        <FitSection product={product} />
         {bundles.length > 0 && <ContainingBundles bundles={bundles} />}
       </ScrollContent>
       <SubtotalBar

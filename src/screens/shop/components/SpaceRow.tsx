@@ -16,7 +16,7 @@ export function SpaceRow({space, onEdit}: {space: Space; onEdit: (space: Space) 
       aria-label={t('spaces.edit', {name: space.name, dimensions})}
       onPress={() => onEdit(space)}
       className="flex-row items-center gap-3 px-4 py-3 active:opacity-70">
-      <IconTile icon="tape-measure" />
+      <IconTile icon="floor-plan" />
       <View className="flex-1 gap-0.5">
         <AppText variant="strong">{space.name}</AppText>
         <AppText variant="supporting">{dimensions}</AppText>

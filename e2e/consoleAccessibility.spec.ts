@@ -1,16 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
 
+import {expectNoSeriousViolations} from './support/accessibility';
 import {expect, test} from './support/consoleFixtures';
-
-async function expectNoSeriousViolations(page: Page): Promise<void> {
-  // Legacy mode skips the extra tab that axe otherwise opens for cross-origin frames.
-  const {violations} = await new AxeBuilder({page}).setLegacyMode().analyze();
-  const findings = violations
-    .filter(({impact}) => impact === 'serious' || impact === 'critical')
-    .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));
-  expect.soft(findings, page.url()).toEqual([]);
-}
 
 async function auditPages(page: Page, urls: string[]): Promise<void> {
   for (const url of urls) {

@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* Tailwind's browser reset gives an empty field a pale grey, which axe reads as its text. */
+      [placeholder]:placeholder-shown {
+        color: var(--placeholderTextColor);
+      }
     </style>
   </head>
   <body>

@@ -30,6 +30,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await shopper.getButton('Add a space').click();
       await auditScreen(shopper, 'Save space');
       await shopper.getButton('Close').click();
+      await shopper.getButton(/photo 1 of/).click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await auditScreen(shopper, 'Rattan Mirror');
+      await shopper.getButton('Close').click();
       await shopper.searchProducts('zzzzqq');
       await auditScreen(shopper, 'No matches');
       await shopper.openTab('Bundles');
@@ -38,7 +42,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await auditScreen(shopper, 'In this bundle');
     });
 
-    test('inspiration and design request screens', async ({shopper}) => {
+    test('inspiration and design request screens', async ({shopper, page}) => {
       await shopper.openTab('Inspire');
       await auditScreen(shopper, 'Sunlit Living Room');
       await shopper.getText('Sunlit Living Room').click();
@@ -48,6 +52,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await shopper.getText('Ask a designer').click();
       await shopper.getButton('Send request').click();
       await auditScreen(shopper, 'Choose a room.');
+      await page.getByRole('radio', {name: 'Bedroom'}).click();
+      await page.getByLabel('Room size').fill('3 × 4 m');
+      await page.getByRole('radio', {name: 'Boho'}).click();
+      await page.getByLabel('Budget in GHS').fill('1500');
+      await shopper.getButton('Send request').click();
+      await shopper.completeSignIn();
+      await auditScreen(shopper, 'Withdraw request');
     });
 
     test('checkout and order screens', async ({shopper, staffApi}) => {
@@ -55,7 +66,9 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await shopper.addProduct(product.name);
       await shopper.openTab('Cart');
       await auditScreen(shopper, 'Subtotal');
-      await shopper.startCheckout();
+      await shopper.getButton('Checkout').click();
+      await auditScreen(shopper, 'Dzifa Osu');
+      await shopper.getText('Dzifa Osu').click();
       await auditScreen(shopper, 'Send code');
       await shopper.completeSignIn();
       await auditScreen(shopper, 'Your items');
@@ -75,6 +88,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await auditScreen(shopper, 'Welcome');
       for (const [linkName, expectedText] of [
         ['Favourites', 'No favourites yet'],
+        ['Notifications', 'No notifications yet'],
+        ['My spaces', 'No spaces yet'],
         ['Edit profile', 'Your name'],
         ['Delete account', 'Delete my account'],
       ] as const) {

@@ -44,6 +44,7 @@ function ViewerContent({title, photos, currentIndex, onIndexChange, onClose}: Co
           <View
             accessible
             role="img"
+            tabIndex={page.isCurrent ? 0 : -1}
             aria-label={t('shop.photoLabel', {
               name: title,
               position: page.index + 1,

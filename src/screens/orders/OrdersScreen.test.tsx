@@ -16,7 +16,7 @@ it('shows the number, date, status and total of an order', async () => {
 
   await renderOrders();
 
-  expect(await findOrderCard()).toHaveTextContent(/8 Jan 2027.*Submitted.*GHS 1,250\.00/);
+  expect(await findOrderCard()).toHaveTextContent(/Submitted.*8 Jan 2027.*GHS 1,250\.00/);
 });
 
 it.each([

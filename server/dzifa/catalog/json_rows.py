@@ -1,6 +1,6 @@
-"""Statements that return their rows as one JSON array.
+"""Statements that return their rows as JSON.
 
-Parsing that text with Pydantic takes less CPU time than loading ORM objects or plain rows.
+Forwarding or parsing that text takes less CPU time than loading ORM objects or plain rows.
 """
 
 from typing import Any
@@ -8,7 +8,10 @@ from typing import Any
 from pydantic import BaseModel
 from sqlalchemy import Select, Text, cast, func, select
 
+from dzifa.catalog import schemas
+from dzifa.catalog.models import Product
 from dzifa.database import Base
+from dzifa.media.urls import STORED_IMAGE_URL_PATTERN, THUMBNAIL_URL_TEMPLATE
 
 RowSelect = Select[*tuple[Any, ...]]
 
@@ -18,7 +21,20 @@ def select_model_columns(entity: type[Base], model: type[BaseModel]) -> RowSelec
     return select(*(column for column in entity.__table__.c if column.key in model.model_fields))
 
 
-def select_json_array(statement: RowSelect) -> Select[str]:
-    """Select the rows of `statement`, in its order, as the text of a JSON array of objects."""
+def select_json_objects(statement: RowSelect) -> Select[str]:
+    """Select each row of `statement`, in its order, as the text of a JSON object."""
+    return select(cast(func.to_json(statement.subquery().table_valued()), Text))
+
+
+def select_json_array(statement: RowSelect) -> Select[Any]:
+    """Select the rows of `statement`, in its order, as one JSON array of objects."""
     rows = statement.subquery().table_valued()
-    return select(func.coalesce(cast(func.json_agg(rows), Text), "[]"))
+    return select(func.coalesce(func.json_agg(rows), func.json_build_array()))
+
+
+def select_product_columns() -> RowSelect:
+    """Select every field of schemas.Product."""
+    image_url = func.nullif(Product.image_urls[1], "")
+    thumbnail_url = func.regexp_replace(image_url, STORED_IMAGE_URL_PATTERN, THUMBNAIL_URL_TEMPLATE)
+    statement = select_model_columns(Product, schemas.Product)
+    return statement.add_columns(thumbnail_url.label("thumbnail_url"))

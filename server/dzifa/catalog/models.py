@@ -29,10 +29,6 @@ PRICE_INDEX_COLUMNS = ("price_pesewas", "id", *FILTER_COLUMNS)
 DATE_INDEX_COLUMNS = ("created_at", "id", "price_pesewas", *FILTER_COLUMNS)
 
 
-def get_first_thumbnail_url(image_urls: list[str]) -> str | None:
-    return get_thumbnail_url(image_urls[0]) if image_urls else None
-
-
 class Availability(StrEnum):
     IN_STOCK = "in_stock"
     LOW_STOCK = "low_stock"
@@ -103,7 +99,7 @@ class Product(Base):
 
     @property
     def thumbnail_url(self) -> str | None:
-        return get_first_thumbnail_url(self.image_urls)
+        return get_thumbnail_url(self.image_urls[0]) if self.image_urls else None
 
     @property
     def available_qty(self) -> int:

@@ -24,12 +24,12 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dzifa.catalog import schemas, search
-from dzifa.catalog.json_rows import RowSelect, select_json_array, select_model_columns
+from dzifa.catalog.json_page import JsonProductPage
+from dzifa.catalog.json_rows import RowSelect, select_json_objects, select_product_columns
 from dzifa.catalog.models import Category, Product
-from dzifa.catalog.schemas import ProductPage, ProductQuery, ProductSort
+from dzifa.catalog.schemas import ProductQuery, ProductSort
 from dzifa.pagination import INTEGER_CURSOR, TIMESTAMP_CURSOR, Keyset, decode_cursor, encode_cursor
 
-PRODUCT_LIST = TypeAdapter(list[schemas.Product])
 OFFSET_CURSOR: TypeAdapter[int] = TypeAdapter(Annotated[int, Field(strict=True, ge=0, lt=2**31)])
 
 KEYSETS_BY_SORT = {
@@ -72,8 +72,7 @@ def build_filter_conditions(filter_names: Iterable[str]) -> list[ColumnElement[b
 
 
 def select_products(filter_names: Iterable[str]) -> RowSelect:
-    statement = select_model_columns(Product, schemas.Product)
-    return statement.where(*build_filter_conditions(filter_names))
+    return select_product_columns().where(*build_filter_conditions(filter_names))
 
 
 # Statements are cached by shape, which saves building them and their cache keys for each request.
@@ -92,31 +91,37 @@ def build_sorted_statement(
         statement = select(statement.offset(0).subquery())
     direction = desc if keyset.is_descending else asc
     ordering = [direction(statement.selected_columns[column.key]) for column in keyset.columns]
-    return select_json_array(statement.order_by(*ordering).limit(bindparam("limit")))
+    return select_json_objects(statement.order_by(*ordering).limit(bindparam("limit")))
 
 
 @lru_cache
 def build_ranked_statement(filter_names: tuple[str, ...]) -> Select[str]:
-    statement = select_products(filter_names)
+    """Sort only the ids of the matches, then read the columns of one page."""
+    ids = select(Product.id).where(*build_filter_conditions(filter_names)).correlate(None)
     if "q" in filter_names:
-        statement = statement.order_by(*search.build_relevance_ordering(SEARCH_TEXT))
+        ids = ids.order_by(*search.build_relevance_ordering(SEARCH_TEXT))
     else:
-        statement = statement.order_by(func.array_position(PRODUCT_IDS, Product.id))
-    return select_json_array(statement.offset(bindparam("offset")).limit(bindparam("limit")))
+        ids = ids.order_by(func.array_position(PRODUCT_IDS, Product.id))
+    page_ids = func.array(
+        ids.offset(bindparam("offset")).limit(bindparam("limit")).scalar_subquery()
+    )
+    page = func.unnest(page_ids).table_valued("id", with_ordinality="ordinal").render_derived()
+    statement = select_product_columns().join(page, page.c.id == Product.id)
+    return select_json_objects(statement.order_by(page.c.ordinal))
 
 
 async def fetch_products(
     connection: AsyncConnection, statement: Select[str], parameters: dict[str, Any], *, limit: int
-) -> tuple[list[schemas.Product], bool]:
-    """Return up to `limit` products, and whether more follow."""
+) -> tuple[list[str], bool]:
+    """Return the JSON of up to `limit` products, and whether more follow."""
     result = await connection.execute(statement, parameters | {"limit": limit + 1})
-    products = PRODUCT_LIST.validate_json(result.scalar_one())
+    products = list(result.scalars().all())
     return products[:limit], len(products) > limit
 
 
 async def list_sorted_products(
     connection: AsyncConnection, *, query: ProductQuery, sort: ProductSort
-) -> ProductPage:
+) -> JsonProductPage:
     keyset = KEYSETS_BY_SORT[sort]
     parameters = get_filter_values(query)
     statement = build_sorted_statement(tuple(parameters), sort, has_cursor=bool(query.cursor))
@@ -124,11 +129,17 @@ async def list_sorted_products(
         position = decode_cursor(query.cursor, keyset.cursor_type)
         parameters.update(zip([column.key for column in keyset.columns], position, strict=True))
     items, has_more = await fetch_products(connection, statement, parameters, limit=query.limit)
-    next_cursor = encode_cursor(keyset.get_position(items[-1])) if has_more else None
-    return ProductPage(items=items, next_cursor=next_cursor)
+    if not has_more:
+        return JsonProductPage(items=items, next_cursor=None)
+    last_product = schemas.Product.model_validate_json(items[-1])
+    return JsonProductPage(
+        items=items, next_cursor=encode_cursor(keyset.get_position(last_product))
+    )
 
 
-async def list_search_results(connection: AsyncConnection, *, query: ProductQuery) -> ProductPage:
+async def list_search_results(
+    connection: AsyncConnection, *, query: ProductQuery
+) -> JsonProductPage:
     """Order by `query.sort`, else by relevance to `query.q`, else as in `query.ids`."""
     if query.sort:
         return await list_sorted_products(connection, query=query, sort=query.sort)
@@ -138,4 +149,4 @@ async def list_search_results(connection: AsyncConnection, *, query: ProductQuer
     parameters["offset"] = offset
     items, has_more = await fetch_products(connection, statement, parameters, limit=query.limit)
     next_cursor = encode_cursor(offset + query.limit) if has_more else None
-    return ProductPage(items=items, next_cursor=next_cursor)
+    return JsonProductPage(items=items, next_cursor=next_cursor)

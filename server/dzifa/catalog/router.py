@@ -1,12 +1,14 @@
-from collections.abc import Sequence
-from typing import Annotated
+from collections.abc import Callable, Coroutine, Sequence
+from typing import Annotated, Any
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request, Response
+from fastapi.routing import APIRoute
 
 from dzifa.catalog import bundles, product_search, schemas, service
 from dzifa.catalog.models import Bundle, Category, Showroom
-from dzifa.web.dependencies import ReadConnection, ReadSession
+from dzifa.validation import validate_input
+from dzifa.web.dependencies import AppDatabase, ReadConnection, ReadSession, get_database
 
 router = APIRouter(tags=["catalog"])
 
@@ -16,11 +18,32 @@ async def list_categories(session: ReadSession) -> Sequence[Category]:
     return await service.list_categories(session)
 
 
-@router.get("/products")
 async def list_products(
-    query: Annotated[schemas.ProductQuery, Query()], connection: ReadConnection
-) -> schemas.ProductPage:
-    return await product_search.find_products(connection, query=query)
+    query: Annotated[schemas.ProductQuery, Query()], database: AppDatabase
+) -> Response:
+    async with database.read_engine.connect() as connection:
+        page = await product_search.find_products(connection, query=query)
+    return Response(page.dump_json(), media_type="application/json")
+
+
+class ProductListRoute(APIRoute):
+    """Validates the query in one call, where FastAPI inspects every field on each request."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        async def handle_request(request: Request) -> Response:
+            values = {**request.query_params, "ids": request.query_params.getlist("ids")}
+            query = validate_input(schemas.ProductQuery, values)
+            return await list_products(query, await get_database(request))
+
+        return handle_request
+
+
+router.add_api_route(
+    "/products",
+    list_products,
+    response_model=schemas.ProductPage,
+    route_class_override=ProductListRoute,
+)
 
 
 @router.get("/products/{product_id}")

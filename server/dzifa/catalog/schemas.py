@@ -5,7 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from dzifa.catalog.models import Availability, get_first_thumbnail_url
+from dzifa.catalog.models import Availability
 from dzifa.media.urls import get_thumbnail_url
 from dzifa.pagination import PageQuery, PageResponse
 from dzifa.schemas import MAX_PRICE_PESEWAS, ResponseModel, Text
@@ -39,9 +39,7 @@ class Product(ResponseModel):
     materials: str | None
     tags: list[str]
     image_urls: list[str]
-    thumbnail_url: str | None = Field(
-        default_factory=lambda fields: get_first_thumbnail_url(fields["image_urls"])
-    )
+    thumbnail_url: str | None
     active: bool
     created_at: datetime
     updated_at: datetime

@@ -4,16 +4,18 @@ from collections.abc import Collection, Sequence
 from functools import cache
 from uuid import UUID
 
-from pydantic import TypeAdapter
-from sqlalchemy import ARRAY, JSON, Select, Uuid, any_, bindparam, cast, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dzifa.catalog import schemas
-from dzifa.catalog.json_rows import select_json_array, select_model_columns
+from dzifa.catalog.json_rows import (
+    select_json_array,
+    select_json_objects,
+    select_model_columns,
+    select_product_columns,
+)
 from dzifa.catalog.models import Bundle, BundleItem, Category, Product, Showroom
 from dzifa.errors import NotFoundError
-
-PRODUCT_DETAILS = TypeAdapter(list[schemas.ProductDetail])
 
 LOCK_PRODUCTS_STATEMENT = (
     select(Product)
@@ -50,21 +52,20 @@ def build_detail_statement() -> Select[str]:
         .order_by(Bundle.title)
     )
     product = (
-        select_model_columns(Product, schemas.Product)
-        .add_columns(cast(select_json_array(bundles).scalar_subquery(), JSON).label("bundles"))
+        select_product_columns()
+        .add_columns(select_json_array(bundles).label("bundles"))
         .where(Product.id == bindparam("product_id"), Product.active)
     )
-    return select_json_array(product)
+    return select_json_objects(product)
 
 
 async def get_product_detail(
     connection: AsyncConnection, *, product_id: UUID
 ) -> schemas.ProductDetail:
-    result = await connection.execute(build_detail_statement(), {"product_id": product_id})
-    products = PRODUCT_DETAILS.validate_json(result.scalar_one())
-    if not products:
+    product_json = await connection.scalar(build_detail_statement(), {"product_id": product_id})
+    if product_json is None:
         raise NotFoundError("Product", product_id)
-    return products[0]
+    return schemas.ProductDetail.model_validate_json(product_json)
 
 
 async def lock_products(

@@ -32,19 +32,6 @@ async def test_pages_return_each_tied_product_once(
     assert sorted(await list_product_names(**search, **sort, limit=3)) == expected_names
 
 
-async def test_listed_product_equals_serialized_entity(create_product, get_product_page):
-    product = await create_product(
-        name='Ɔdɔ "Love" Stool',
-        width_cm=90.25,
-        tags=["a,b"],
-        image_urls=[f"/media/{'0' * 32}.webp"],
-    )
-
-    page = await get_product_page()
-
-    assert page["items"] == [schemas.Product.model_validate(product).model_dump(mode="json")]
-
-
 async def test_category_filter_uses_slug(create_category, create_product, list_product_names):
     wall_art = await create_category("Wall Art")
     await create_product(name="Kente Panel", category_id=wall_art.id)
@@ -121,3 +108,26 @@ async def test_out_of_range_cursor_is_refused(client, parameters, position):
     )
 
     assert (response.status_code, response.json()["fields"][0]["field"]) == (422, "cursor")
+
+
+async def test_page_has_exactly_the_declared_fields(client, create_product):
+    await create_product()
+
+    page = (await client.get("/products")).json()
+
+    assert page.keys() == schemas.ProductPage.model_fields.keys()
+    assert page["items"][0].keys() == schemas.Product.model_fields.keys()
+
+
+@pytest.mark.parametrize(
+    "image_urls", [[], [""], [f"/media/{'0f' * 16}.webp", "/b.png"], ["https://example.com/a.webp"]]
+)
+async def test_listed_product_equals_stored_product(client, create_product, image_urls):
+    product = await create_product(
+        name='Ɔdɔ "Love" Stool', width_cm=90.25, tags=["a,b"], image_urls=image_urls
+    )
+
+    response = await client.get("/products")
+
+    page = schemas.ProductPage.model_validate_json(response.content, strict=True)
+    assert page.items == [schemas.Product.model_validate(product)]

@@ -3,6 +3,7 @@ from uuid import uuid4
 
 import pytest
 
+from dzifa.catalog.schemas import Product
 from dzifa.design_requests.staff_service import count_requests
 
 
@@ -74,7 +75,8 @@ async def test_item_embeds_whole_product(
 
     [item] = (await get_customer_request())["items"]
 
-    assert [item["product"]] == (await client.get("/products")).json()["items"]
+    [listed_product] = (await client.get("/products")).json()["items"]
+    assert Product.model_validate(item["product"]) == Product.model_validate(listed_product)
 
 
 async def test_total_sums_available_items_at_current_prices(

@@ -4,11 +4,11 @@ import dayjs from 'dayjs';
 import * as z from 'zod/mini';
 
 import {persistSlice} from '@/features/persistence/persistSlice';
-import {orderSchema} from '@/features/persistence/responseSchemas';
 import {MAX_STORED_JSON_LENGTH, takeWithinJsonLength} from '@/features/persistence/sizeLimit';
 import {endSession} from '@/features/session/sessionSlice';
 import {hasErrorCode} from '@/services/apiError';
 import type {Order, OrderPage} from '@/services/generatedApi';
+import {orderSchema} from '@/services/generatedSchemas/zod.gen';
 import {ordersApi} from '@/services/ordersApi';
 import {flattenPages} from '@/services/pagination';
 

@@ -3,7 +3,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import type {Bundle, DesignRequest, Product, ProductPage} from '@/services/generatedApi';
 import {flattenPages} from '@/services/pagination';
 
-import type {CacheEntry} from './createResponseCacheSlice';
+import type {CacheEntry} from './cacheEntries';
 import type {ResponseCacheRootState} from './responseCaches';
 
 function extractProducts({endpointName, value}: CacheEntry): Product[] {

@@ -3,8 +3,6 @@ import * as z from 'zod/mini';
 
 import {type CacheEntry, createEntry, evictEntries, type QueryResponse} from './cacheEntries';
 
-export type {CacheEntry};
-
 /** `entries` has the most recently fetched response first. */
 export type ResponseCacheState = {entries: CacheEntry[]};
 

@@ -1,28 +1,30 @@
 import * as z from 'zod/mini';
 
 import {persistSlice} from '@/features/persistence/persistSlice';
+import {endSession} from '@/features/session/sessionSlice';
 import {
   albumSchema,
   bundleListingSchema,
   bundleSchema,
   categorySchema,
-  createInfiniteDataSchema,
-  createPageSchema,
   designRequestSchema,
-  notificationSchema,
+  notificationPageSchema,
   productDetailSchema,
   productPageSchema,
   productSchema,
   profileSchema,
   showroomSchema,
-} from '@/features/persistence/responseSchemas';
-import {endSession} from '@/features/session/sessionSlice';
+} from '@/services/generatedSchemas/zod.gen';
 
 import type {CacheEntry} from './cacheEntries';
 import {createResponseCacheSlice, type ResponseCacheState} from './createResponseCacheSlice';
 
 // Each write serialises the whole cache on the JavaScript thread.
 const CATALOG_WRITE_THROTTLE_MS = 5000;
+
+function createInfiniteDataSchema(pageSchema: z.ZodMiniType) {
+  return z.object({pages: z.array(pageSchema), pageParams: z.array(z.nullable(z.string()))});
+}
 
 const catalogCacheSlice = createResponseCacheSlice({
   name: 'catalogCache',
@@ -45,7 +47,7 @@ const customerCacheSlice = createResponseCacheSlice({
     getProfile: profileSchema,
     listDesignRequests: z.array(designRequestSchema),
     listFavourites: z.array(productSchema),
-    listNotificationPages: createInfiniteDataSchema(createPageSchema(notificationSchema)),
+    listNotificationPages: createInfiniteDataSchema(notificationPageSchema),
   },
   shouldClear: endSession.match,
 });

@@ -60,10 +60,12 @@ BEARER_SCHEME = HTTPBearer(auto_error=False)
 
 
 async def get_bearer_token(
+    connection: HTTPConnection,
     credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(BEARER_SCHEME)],
 ) -> str:
     if credentials is None:
         raise UnauthorizedError
+    connection.state.is_response_private = True
     return credentials.credentials
 
 

@@ -3,6 +3,7 @@
 from hashlib import sha256
 
 from starlette.datastructures import Headers, MutableHeaders
+from starlette.requests import HTTPConnection
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 
@@ -21,7 +22,9 @@ class ETagMiddleware:
         if scope["type"] != "http" or scope["method"] != "GET":
             return await self.app(scope, receive, send)
 
-        request_headers = Headers(scope=scope)
+        connection = HTTPConnection(scope)
+        # get_bearer_token sets this. The app sends its token to public routes too.
+        connection.state.is_response_private = False
         start_message: Message | None = None
 
         async def send_with_etag(message: Message) -> None:
@@ -37,9 +40,9 @@ class ETagMiddleware:
             # Weak, because the gzip middleware changes the bytes afterwards.
             headers["etag"] = f"W/{entity_tag}"
             # A customer's data must not outlive sign-out in the phone's HTTP cache.
-            is_private = "authorization" in request_headers
+            is_private = connection.state.is_response_private
             headers["cache-control"] = "no-store" if is_private else "no-cache"
-            if entity_tag in request_headers.get("if-none-match", ""):
+            if entity_tag in connection.headers.get("if-none-match", ""):
                 start_message["status"] = 304
                 del headers["content-length"]
                 message["body"] = b""

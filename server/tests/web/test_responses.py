@@ -1,4 +1,5 @@
 import httpx2
+import pytest
 
 from dev.databases import replace_database_name
 from dev.settings import build_settings
@@ -24,6 +25,11 @@ async def test_sql_edit_invalidates_etag(client, category, execute_sql):
 
 async def test_customer_response_is_not_cacheable(customer_client):
     assert (await customer_client.get("/profile")).headers["cache-control"] == "no-store"
+
+
+@pytest.mark.parametrize("path", ["/categories", "/products", "/bundles", "/showrooms", "/albums"])
+async def test_public_response_is_cacheable_for_a_customer(customer_client, path):
+    assert (await customer_client.get(path)).headers["cache-control"] == "no-cache"
 
 
 async def test_product_list_is_compressed(client, create_product):

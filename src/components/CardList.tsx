@@ -26,7 +26,11 @@ function NextPageFooter({query}: {query: ListQuery}) {
   return (
     <View className="h-20 justify-center">
       {query.isFetching ? (
-        <ActivityIndicator aria-label={t('common.loading')} color={palette['accent-text']} />
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={palette['accent-text']}
+        />
       ) : (
         <Button
           variant="text"

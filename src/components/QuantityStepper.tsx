@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {AccessibilityInfo, Pressable, View} from 'react-native';
 
 import {TINT_CLASSES} from '@/theme/tones';
 
@@ -32,22 +32,28 @@ type Props = {productName: string; qty: number; maxQty: number; onChange: (qty: 
 
 export function QuantityStepper({productName, qty, maxQty, onChange}: Props) {
   const {t} = useTranslation();
+
+  function changeQty(nextQty: number) {
+    onChange(nextQty);
+    AccessibilityInfo.announceForAccessibility(String(nextQty));
+  }
+
   return (
     <View className={`flex-row items-center rounded-[14px] ${TINT_CLASSES['accent-text']}`}>
       <StepButton
         icon="minus"
         label={t('common.decreaseQty', {name: productName})}
         isDisabled={qty <= 1}
-        onPress={() => onChange(qty - 1)}
+        onPress={() => changeQty(qty - 1)}
       />
-      <AppText variant="count" aria-live="polite" className="min-w-8 text-center">
+      <AppText variant="count" className="min-w-8 text-center">
         {qty}
       </AppText>
       <StepButton
         icon="plus"
         label={t('common.increaseQty', {name: productName})}
         isDisabled={qty >= maxQty}
-        onPress={() => onChange(qty + 1)}
+        onPress={() => changeQty(qty + 1)}
       />
     </View>
   );

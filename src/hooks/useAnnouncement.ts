@@ -1,10 +1,21 @@
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
 /** Has the screen reader speak `message` when it appears or changes. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
+
+/** Has the screen reader speak `message` when it changes, but not when it first appears. */
+export function useChangeAnnouncement(message: string): void {
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessage.current) {
+      previousMessage.current = message;
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

@@ -62,7 +62,8 @@ export function VideoStream({url, initialPositionSeconds, onPositionChange, onEr
       {isBuffering && (
         <View className="pointer-events-none absolute inset-0 items-center justify-center">
           <ActivityIndicator
-            aria-label={t('inspire.videoLoading')}
+            accessible
+            accessibilityLabel={t('inspire.videoLoading')}
             size="large"
             color={palette['on-accent']}
           />

@@ -5,6 +5,7 @@ import {AppText} from '@/components/AppText';
 import {IconTile} from '@/components/IconTile';
 import {checkFit, formatFit} from '@/features/spaces/fit';
 import type {Space} from '@/features/spaces/spacesSlice';
+import {useChangeAnnouncement} from '@/hooks/useAnnouncement';
 import type {Product} from '@/services/generatedApi';
 import {AXES} from '@/utils/dimensions';
 
@@ -35,12 +36,14 @@ export function FitVerdict({product, space}: {product: Product; space: Space}) {
   const {t} = useTranslation();
   const fit = checkFit(product, space);
   const {tone, icon} = STATUS_STYLES[fit.status];
+  const verdict = formatFit(fit, space.name);
+  useChangeAnnouncement(verdict);
   return (
     <View className="gap-4 p-4">
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
-        <AppText variant="strong" color={tone} aria-live="polite" className="flex-1">
-          {formatFit(fit, space.name)}
+        <AppText variant="strong" color={tone} className="flex-1">
+          {verdict}
         </AppText>
       </View>
       <View className="flex-row items-center gap-4">

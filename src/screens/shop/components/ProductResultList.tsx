@@ -19,7 +19,11 @@ function PendingIndicator() {
     <View
       style={shadows.raised}
       className="pointer-events-none absolute bottom-4 self-center rounded-full bg-surface p-2.5">
-      <ActivityIndicator aria-label={t('shop.updatingResults')} color={palette['accent-text']} />
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={t('shop.updatingResults')}
+        color={palette['accent-text']}
+      />
     </View>
   );
 }

@@ -33,6 +33,14 @@ it('closes on the Android back button', async () => {
   expect(getViewer()).toBeUndefined();
 });
 
+it('hides when its screen loses focus', async () => {
+  await openViewer();
+
+  fireEvent.press(screen.getByLabelText('Account'));
+
+  expect(getViewer()).toBeUndefined();
+});
+
 it('leaves the carousel on the photo that was viewed last', async () => {
   await openViewer(['/media/front.webp', '/media/side.webp']);
 

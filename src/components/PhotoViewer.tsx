@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, View} from 'react-native';
@@ -33,7 +34,7 @@ function ViewerContent({title, photos, currentIndex, onIndexChange, onClose}: Co
   }
 
   return (
-    <View className="flex-1 bg-scrim" onAccessibilityEscape={onClose}>
+    <View className="flex-1 bg-scrim" collapsable={false} onAccessibilityEscape={onClose}>
       <Pager
         items={photos}
         pageSize={{width, height}}
@@ -95,9 +96,10 @@ function ViewerContent({title, photos, currentIndex, onIndexChange, onClose}: Co
 /** Zoomable photos, full screen. Android's back button closes it. */
 export function PhotoViewer({isOpen, ...contentProps}: ContentProps & {isOpen: boolean}) {
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
   return (
     <Modal
-      visible={isOpen}
+      visible={isOpen && isFocused}
       onRequestClose={contentProps.onClose}
       aria-label={contentProps.title}
       animationType={isMotionReduced ? 'none' : 'fade'}

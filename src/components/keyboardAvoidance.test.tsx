@@ -1,9 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {getKeyboardPadding, showKeyboard} from '@/testing/keyboard';
 import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderSearch, typeSearchText} from '@/testing/shopActions';
 
 const KEYBOARD_HEIGHT = 300;
 const BOTTOM_INSET = 34;
@@ -53,4 +54,14 @@ it('passes the first tap to a button in screens and sheets', async () => {
     .map(scrollView => scrollView.props.keyboardShouldPersistTaps);
 
   expect(new Set(tapModes)).toEqual(new Set(['handled']));
+});
+
+it('dismisses the keyboard before a guest is sent to Sign-in', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+  await renderSearch();
+  await typeSearchText('rattan');
+
+  await pressButton(/Rattan Mirror.*favourites/);
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

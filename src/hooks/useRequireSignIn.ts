@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {Keyboard} from 'react-native';
 
 import {selectIsSignedIn} from '@/features/session/sessionSlice';
 
@@ -20,6 +21,8 @@ export function useRequireSignIn(): (action: () => void) => void {
         action();
       }
     });
+    // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+    Keyboard.dismiss();
     navigation.navigate('SignIn');
   };
 }

@@ -18,8 +18,6 @@ import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
 import {useDeleteAccountMutation} from '@/services/accountApi';
 import {getErrorMessage} from '@/services/getErrorMessage';
 
-import {useScrollToEndOnKeyboard} from './useScrollToEndOnKeyboard';
-
 const CONFIRMATION_WORD = 'DELETE';
 
 function DeletionEffects() {
@@ -50,7 +48,6 @@ function DeletionEffects() {
 
 function DeletionForm({onDeleted}: {onDeleted: () => void}) {
   const {t} = useTranslation();
-  const scrollRef = useScrollToEndOnKeyboard();
   const isOffline = useAppSelector(selectIsOffline);
   const [deleteAccount, {isLoading, error}] = useDeleteAccountMutation();
   const [confirmationText, setConfirmationText] = useState('');
@@ -63,7 +60,7 @@ function DeletionForm({onDeleted}: {onDeleted: () => void}) {
   }
 
   return (
-    <ScrollContent ref={scrollRef}>
+    <ScrollContent>
       <DeletionEffects />
       <View className="gap-4">
         <TextField

@@ -18,7 +18,6 @@ import type {Profile} from '@/services/generatedApi';
 import {getErrorMessage} from '@/services/getErrorMessage';
 import {formatPhone} from '@/utils/phone';
 
-import {useScrollToEndOnKeyboard} from '../useScrollToEndOnKeyboard';
 import {DiscardChangesSheet} from './DiscardChangesSheet';
 
 const MAX_NAME_LENGTH = 80;
@@ -27,7 +26,6 @@ export function ProfileForm({profile}: {profile: Profile}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const scrollRef = useScrollToEndOnKeyboard();
   const isOffline = useAppSelector(selectIsOffline);
   const [updateProfile, {isLoading: isSaving, isSuccess: isSaved}] = useUpdateProfileMutation();
   const {control, handleSubmit, setError, formState} = useForm({
@@ -52,7 +50,7 @@ export function ProfileForm({profile}: {profile: Profile}) {
 
   return (
     <>
-      <ScrollContent ref={scrollRef}>
+      <ScrollContent>
         {isOffline && <Notice message={t('account.editProfile.offline')} />}
         <Card>
           <DetailRow

@@ -52,7 +52,7 @@ export function CollectorSheet({order, isOpen, onClose}: Props) {
         autoComplete="name"
         autoCorrect={false}
         enterKeyHint="done"
-        onSubmitEditing={() => saveCollector()}
+        onSubmitEditing={isOffline || isLoading ? undefined : () => saveCollector()}
       />
       {isOffline && <Notice message={t('orders.collector.offline')} />}
       <Button

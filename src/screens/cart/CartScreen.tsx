@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {FlatList, View} from 'react-native';
 
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
 import {Notice} from '@/components/Notice';
 import {Screen} from '@/components/Screen';
-import {ScrollContent} from '@/components/ScrollContent';
 import {SubtotalBar} from '@/components/SubtotalBar';
 import type {CartLine} from '@/features/cart/cartLine';
 import {
@@ -42,15 +41,29 @@ function CartContents({onRemoveLine}: {onRemoveLine: (line: CartLine) => void}) 
 
   return (
     <>
-      <ScrollContent>
-        <View className="gap-3">
-          {isOffline && <Notice message={t('cart.offline')} />}
-          {lines.map(line => (
-            <CartLineCard key={line.product_id} line={line} onRemove={onRemoveLine} />
-          ))}
-        </View>
-        <ShowroomSection selection={selection} onPress={() => setSheetOrigin('section')} />
-      </ScrollContent>
+      <FlatList
+        data={lines}
+        keyExtractor={line => line.product_id}
+        renderItem={({item}) => (
+          <View className="pb-3">
+            <CartLineCard line={item} onRemove={onRemoveLine} />
+          </View>
+        )}
+        ListHeaderComponent={
+          isOffline ? (
+            <View className="pb-3">
+              <Notice message={t('cart.offline')} />
+            </View>
+          ) : null
+        }
+        ListFooterComponent={
+          <View className="pt-3">
+            <ShowroomSection selection={selection} onPress={() => setSheetOrigin('section')} />
+          </View>
+        }
+        windowSize={5}
+        contentContainerClassName="px-4 pb-12 pt-4"
+      />
       <SubtotalBar
         label={t('cart.subtotal')}
         amountPesewas={subtotal}

@@ -12,6 +12,8 @@ export const checkout = {
   nothingAvailable: 'Nothing in your cart is available right now.',
   outcomeUnknown:
     'We couldn’t confirm your order. Submit it again when you’re connected; it won’t be placed twice.',
+  earlierOrderTitle: 'Your earlier order did reach us',
+  earlierOrderHelp: 'It doesn’t include your latest changes. Please check it.',
   confirmationTitle: 'Order confirmation',
   thanks: 'Thank you for your order',
   readyPromise: 'We’ll tell you by SMS when it’s ready to collect.',

@@ -7,7 +7,7 @@ import type {OrderStatus} from '@/services/generatedApi';
 import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
 
 import {buildProduct, catalogData, SHOWROOM} from '../../../dev/inMemoryApi/catalog';
-import {buildOrder, buildOrderLine} from '../../../dev/inMemoryApi/orders';
+import {buildOrder, buildOrderLine, orderData} from '../../../dev/inMemoryApi/orders';
 import {getRouteUrl} from '../../../dev/inMemoryApi/responses';
 import {
   apiServer,
@@ -42,6 +42,7 @@ async function submitReview() {
 
 function replayNextOrder(status: OrderStatus) {
   const order = buildOrder({number: 'DZ-261201-0007', status, lines: [buildOrderLine(sofa)]});
+  orderData.orders = [order];
   apiServer.use(http.post(getRouteUrl('/orders'), () => HttpResponse.json(order), {once: true}));
 }
 
@@ -100,7 +101,7 @@ it.each(['cancelled', 'collected'] as const)(
 
     await submitReview();
 
-    expect(await screen.findByText('DZ-270108-0001')).toBeVisible();
+    expect(await screen.findByText('DZ-270108-0002')).toBeVisible();
   },
 );
 
@@ -112,6 +113,26 @@ it('keeps the cart when the order that follows a closed replay is refused', asyn
 
   await screen.findByText(/several orders waiting/);
   expect(selectCartLines(store.getState())).toMatchObject([{product_id: sofa.id, qty: 1}]);
+});
+
+it('warns when the replayed order lacks the latest changes', async () => {
+  replayNextOrder('submitted');
+  await renderReview();
+  await confirmDetails();
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Please wrap it.');
+
+  await pressButton('Submit order');
+
+  expect(await screen.findByText('Your earlier order did reach us')).toBeVisible();
+});
+
+it('shows no warning when the replayed order matches the cart', async () => {
+  replayNextOrder('submitted');
+
+  await submitReview();
+
+  await screen.findByText('Pay at collection');
+  expect(screen.queryByText('Your earlier order did reach us')).not.toBeOnTheScreen();
 });
 
 it('stays busy after a double tap', async () => {

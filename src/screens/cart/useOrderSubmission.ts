@@ -1,9 +1,12 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
 
 import {buildOrderInput, type CollectionDetails} from '@/features/cart/buildOrderInput';
 import {selectOrderableLines} from '@/features/cart/cartSlice';
+import {matchesOrderInput} from '@/features/orders/matchesOrderInput';
 import {placeOrder} from '@/features/orders/placeOrder';
+import {showToast} from '@/features/toast/toastSlice';
 import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
 import {hasErrorCode} from '@/services/apiError';
 import type {Order} from '@/services/generatedApi';
@@ -14,6 +17,7 @@ import {ordersApi} from '@/services/ordersApi';
  * for a 401, which SignInGate shows until the next sign-in.
  */
 export function useOrderSubmission(): (details: CollectionDetails) => Promise<void> {
+  const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const lines = useAppSelector(selectOrderableLines);
@@ -35,7 +39,13 @@ export function useOrderSubmission(): (details: CollectionDetails) => Promise<vo
 
   async function submitCart(details: CollectionDetails) {
     try {
-      openConfirmation(await dispatch(placeOrder(buildOrderInput(lines, details))));
+      const orderInput = buildOrderInput(lines, details);
+      const order = await dispatch(placeOrder(orderInput));
+      openConfirmation(order);
+      if (!matchesOrderInput(order, orderInput)) {
+        const message = t('checkout.earlierOrderHelp');
+        dispatch(showToast({tone: 'warning', title: t('checkout.earlierOrderTitle'), message}));
+      }
     } catch (error) {
       if (!hasErrorCode(error, 'unauthorized')) {
         throw error;

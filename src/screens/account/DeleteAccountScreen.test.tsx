@@ -1,10 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
 import {holdRequests} from '@/testing/holdRequests';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
 import {closeSocket} from '@/testing/sockets';
 
-import {disconnectNetwork, refuseNextRequest} from '../../../dev/inMemoryApi/server';
+import {
+  disconnectNetwork,
+  dropNextRequest,
+  refuseNextRequest,
+} from '../../../dev/inMemoryApi/server';
 
 const getDeleteButton = () => screen.getByRole('button', {name: 'Delete my account'});
 
@@ -43,6 +47,17 @@ it('confirms the deletion when the socket closes before the response', async () 
 
   await closeSocket(4401);
   releaseRequests();
+
+  expect(await screen.findByText('Your account has been deleted')).toBeVisible();
+});
+
+it('confirms the deletion when the session is revoked after a lost response', async () => {
+  dropNextRequest('delete', '/account');
+  const {store} = await typeConfirmation('DELETE');
+  await pressButton('Delete my account');
+  await waitForIdleApi(store);
+
+  await closeSocket(4401);
 
   expect(await screen.findByText('Your account has been deleted')).toBeVisible();
 });

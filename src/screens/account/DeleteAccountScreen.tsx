@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -12,10 +12,11 @@ import {ScrollContent} from '@/components/ScrollContent';
 import {SignInGate} from '@/components/SignInGate';
 import {TextField} from '@/components/TextField';
 import {selectIsOffline} from '@/features/connectivity/connectivitySlice';
-import {endSession} from '@/features/session/sessionSlice';
+import {endSession, selectIsSignedIn} from '@/features/session/sessionSlice';
 import {showToast} from '@/features/toast/toastSlice';
 import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
 import {useDeleteAccountMutation} from '@/services/accountApi';
+import {hasErrorCode} from '@/services/apiError';
 import {getErrorMessage} from '@/services/getErrorMessage';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -46,7 +47,9 @@ function DeletionEffects() {
   );
 }
 
-function DeletionForm({onDeleted}: {onDeleted: () => void}) {
+type DeletionFormProps = {onDeleted: () => void; onResponseLost: () => void};
+
+function DeletionForm({onDeleted, onResponseLost}: DeletionFormProps) {
   const {t} = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const [deleteAccount, {isLoading, error}] = useDeleteAccountMutation();
@@ -56,6 +59,8 @@ function DeletionForm({onDeleted}: {onDeleted: () => void}) {
     const result = await deleteAccount();
     if (!result.error) {
       onDeleted();
+    } else if (hasErrorCode(result.error, 'unreachable')) {
+      onResponseLost();
     }
   }
 
@@ -90,18 +95,27 @@ export function DeleteAccountScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
+  const [isResponseLost, setIsResponseLost] = useState(false);
 
-  function handleDeleted() {
+  const handleDeleted = useCallback(() => {
     dispatch(endSession());
     dispatch(showToast({tone: 'success', title: t('account.deletion.done')}));
     // A new Tabs route opens on Shop, with no history in any tab.
     navigation.reset({index: 0, routes: [{name: 'Tabs'}]});
-  }
+  }, [dispatch, navigation, t]);
+
+  // Deletion revokes the session, which confirms a request whose response was lost.
+  useEffect(() => {
+    if (isResponseLost && !isSignedIn) {
+      handleDeleted();
+    }
+  }, [isResponseLost, isSignedIn, handleDeleted]);
 
   return (
     <Screen header={t('account.deletion.title')}>
       <SignInGate>
-        <DeletionForm onDeleted={handleDeleted} />
+        <DeletionForm onDeleted={handleDeleted} onResponseLost={() => setIsResponseLost(true)} />
       </SignInGate>
     </Screen>
   );

@@ -45,9 +45,16 @@ async def lock_owner_profile(session: AsyncSession, *, owner_id: Select[Any]) ->
     await session.execute(statement.with_for_update(key_share=True))
 
 
-async def release_push_token(session: AsyncSession, *, push_token: str) -> None:
+async def release_push_token(session: AsyncSession, *, push_token: str, claimant_id: str) -> None:
     """Detach `push_token` from its profile, and block other claims to it until the commit."""
     await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"push:{push_token}"))))
+    # Lock both profiles in id order, because two customers can swap phones at the same time.
+    await session.execute(
+        select(Profile.id)
+        .where((Profile.id == claimant_id) | (Profile.push_token == push_token))
+        .order_by(Profile.id)
+        .with_for_update()
+    )
     await session.execute(
         update(Profile).where(Profile.push_token == push_token).values(push_token=None)
     )
@@ -57,7 +64,7 @@ async def update_profile(
     session: AsyncSession, *, customer: CustomerSession, changes: ProfileChanges
 ) -> Profile:
     if push_token := changes.get("push_token"):
-        await release_push_token(session, push_token=push_token)
+        await release_push_token(session, push_token=push_token, claimant_id=customer.profile_id)
     profile = await lock_profile(session, profile_id=customer.profile_id)
     if push_token:
         await session.execute(

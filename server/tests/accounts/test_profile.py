@@ -1,3 +1,5 @@
+import asyncio
+
 from tests.fixtures.customers import CUSTOMER_PHONE
 
 
@@ -16,6 +18,16 @@ async def test_push_token_belongs_to_one_profile(customer_client, other_customer
 
     assert (await customer_client.get("/profile")).json()["push_token"] is None
     assert (await other_customer_client.get("/profile")).json()["push_token"] == "installation-1"
+
+
+async def test_concurrent_push_token_swaps_do_not_deadlock(customer_client, other_customer_client):
+    for first_token, second_token in [("phone-1", "phone-2"), ("phone-2", "phone-1")] * 10:
+        responses = await asyncio.gather(
+            customer_client.patch("/profile", json={"push_token": first_token}),
+            other_customer_client.patch("/profile", json={"push_token": second_token}),
+        )
+
+        assert [response.status_code for response in responses] == [200, 200]
 
 
 async def test_repeated_registration_keeps_push_token(customer_client):

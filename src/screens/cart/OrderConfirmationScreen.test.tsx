@@ -1,4 +1,7 @@
+import {screen} from '@testing-library/react-native';
+
 import {renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {closeSocket} from '@/testing/sockets';
 
 import {accountData} from '../../../dev/inMemoryApi/account';
 import {buildOrder, orderData} from '../../../dev/inMemoryApi/orders';
@@ -18,6 +21,14 @@ async function openAndCloseApp(options: Parameters<typeof renderApp>[0]) {
 beforeEach(() => {
   orderData.orders = [order];
   requestPermission.mockClear();
+});
+
+it('offers sign-in when the session ends', async () => {
+  await renderApp({isSignedIn: true, ...CONFIRMATION});
+
+  await closeSocket(4401);
+
+  expect(await screen.findByRole('button', {name: 'Sign in'})).toBeVisible();
 });
 
 describe('notification permission', () => {

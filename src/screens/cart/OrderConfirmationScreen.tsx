@@ -10,6 +10,7 @@ import {QueryView} from '@/components/QueryView';
 import {Screen} from '@/components/Screen';
 import {ScrollContent} from '@/components/ScrollContent';
 import {ShowroomSummary} from '@/components/ShowroomSummary';
+import {SignInGate} from '@/components/SignInGate';
 import {CardListSkeleton} from '@/components/Skeleton';
 import {StatusMessage} from '@/components/StatusMessage';
 import {selectUnitCount} from '@/features/cart/cartSlice';
@@ -44,11 +45,10 @@ function OrderReceipt({order}: {order: Order}) {
   );
 }
 
-export function OrderConfirmationScreen({route}: ScreenProps<'OrderConfirmation'>) {
+function OrderConfirmation({orderId}: {orderId: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const openShop = useOpenShop();
-  const {orderId} = route.params;
   const query = useGetOrderQuery({orderId});
   const remainingUnitCount = useAppSelector(selectUnitCount);
   useFirstPermissionRequest();
@@ -62,25 +62,34 @@ export function OrderConfirmationScreen({route}: ScreenProps<'OrderConfirmation'
   }
 
   return (
+    <QueryView query={query} skeleton={<CardListSkeleton cardClassName="h-32" />}>
+      {order => (
+        <ScrollContent>
+          <StatusMessage
+            icon="check-bold"
+            tone="success"
+            title={t('checkout.thanks')}
+            help={t('checkout.readyPromise')}
+          />
+          <OrderReceipt order={order} />
+          {remainingUnitCount > 0 && <Notice message={t('checkout.itemsLeftInCart')} />}
+          <View className="gap-3">
+            <Button label={t('checkout.viewOrder')} onPress={openOrder} />
+            <Button variant="outline" label={t('checkout.continueShopping')} onPress={openShop} />
+          </View>
+        </ScrollContent>
+      )}
+    </QueryView>
+  );
+}
+
+export function OrderConfirmationScreen({route}: ScreenProps<'OrderConfirmation'>) {
+  const {t} = useTranslation();
+  return (
     <Screen header={t('checkout.confirmationTitle')}>
-      <QueryView query={query} skeleton={<CardListSkeleton cardClassName="h-32" />}>
-        {order => (
-          <ScrollContent>
-            <StatusMessage
-              icon="check-bold"
-              tone="success"
-              title={t('checkout.thanks')}
-              help={t('checkout.readyPromise')}
-            />
-            <OrderReceipt order={order} />
-            {remainingUnitCount > 0 && <Notice message={t('checkout.itemsLeftInCart')} />}
-            <View className="gap-3">
-              <Button label={t('checkout.viewOrder')} onPress={openOrder} />
-              <Button variant="outline" label={t('checkout.continueShopping')} onPress={openShop} />
-            </View>
-          </ScrollContent>
-        )}
-      </QueryView>
+      <SignInGate>
+        <OrderConfirmation orderId={route.params.orderId} />
+      </SignInGate>
     </Screen>
   );
 }

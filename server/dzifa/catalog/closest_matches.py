@@ -18,6 +18,8 @@ MAX_CANDIDATE_COUNT = 3000
 MIN_KEYWORD_LENGTH = 3
 # What follows one of these qualifies the product that precedes it: "rug for living room".
 QUALIFIER_MARKERS = {"by", "for", "in", "that", "with"}
+# These follow the kind of product without being one: "sofa set".
+COLLECTIVE_NOUNS = {"pair", "pairs", "set", "sets"}
 
 HEAD_WORD_WEIGHT = 1.5
 WORD_WEIGHT = 1.0
@@ -38,7 +40,9 @@ def remove_qualifiers(terms: list[SearchTerm]) -> list[SearchTerm]:
 
 def get_head_term(terms: list[SearchTerm]) -> SearchTerm:
     """Return the keyword that names the kind of product: "stool" in "teak stool with cushion"."""
-    return [term for term in remove_qualifiers(terms) if is_keyword(term)][-1]
+    keywords = [term for term in remove_qualifiers(terms) if is_keyword(term)]
+    specific_keywords = [term for term in keywords if term.word not in COLLECTIVE_NOUNS]
+    return (specific_keywords or keywords)[-1]
 
 
 def get_word_weights(terms: list[SearchTerm]) -> dict[str, float]:

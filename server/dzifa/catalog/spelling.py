@@ -68,10 +68,18 @@ async def suggest_spellings(connection: AsyncConnection, term: SearchTerm) -> li
     return [*similar_words, *await split_compound_word(connection, term.word)] or [term.word]
 
 
+def choose_fallback_spelling(word: str, spellings: list[str]) -> str:
+    """Return the likeliest of `spellings` that keeps the first letter of `word`, or else `word`.
+
+    A first letter is rarely mistyped: "clock" is a word that no product has, not a typo of "block".
+    """
+    return next((spelling for spelling in spellings if spelling[0] == word[0]), word)
+
+
 async def correct_spelling(connection: AsyncConnection, search_text: str) -> str | None:
     """Correct a search that has no full match. Returns None if no word is misspelled.
 
-    Prefers the spelling with which a product has every word, then each word's likeliest spelling.
+    Prefers the spelling with which a product has every word, then each word's fallback spelling.
     """
     terms = await parse_search_terms(connection, search_text)
     typed_text = " ".join(term.word for term in terms)
@@ -81,4 +89,8 @@ async def correct_spelling(connection: AsyncConnection, search_text: str) -> str
     for spelling in spellings:
         if spelling != typed_text and await has_full_match(connection, spelling):
             return spelling
-    return spellings[0] if spellings[0] != typed_text else None
+    fallback_text = " ".join(
+        choose_fallback_spelling(term.word, word_spellings)
+        for term, word_spellings in zip(terms, suggestions, strict=True)
+    )
+    return fallback_text if fallback_text != typed_text else None

@@ -33,6 +33,12 @@ async def test_kind_of_product_outranks_two_qualifiers(list_product_names):
     assert await list_product_names(q="tray for jute rug") == ["Brass Tray", "Jute Rug"]
 
 
+async def test_kind_of_product_outranks_collective_noun(create_product, list_product_names):
+    await create_product(name="Candle Set")
+
+    assert await list_product_names(q="tray set") == ["Brass Tray", "Candle Set"]
+
+
 async def test_adjacent_words_rank_first(create_product, list_product_names):
     await create_product(name="Table Lamp")
     await create_product(name="Lamp Table")

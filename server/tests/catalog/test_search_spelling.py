@@ -43,6 +43,10 @@ async def test_correction_prefers_full_match(get_product_page):
     assert (await get_product_page(q="cune vase"))["corrected_query"] == "cone vase"
 
 
+async def test_first_letter_is_not_corrected_without_full_match(get_product_page):
+    assert (await get_product_page(q="rattan handle"))["corrected_query"] is None
+
+
 async def test_word_of_a_product_is_not_corrected(get_product_page):
     assert (await get_product_page(q="cone bed"))["corrected_query"] is None
 

@@ -107,7 +107,8 @@ def build_album(record: Record, products: dict[str, Product], media_urls: dict[s
 
 
 def build_showroom(record: Record) -> Showroom:
-    return Showroom(**{field: record[field] for field in ("name", "area", "address_line", "hours")})
+    fields = ("name", "area", "address_line", "phone", "hours")
+    return Showroom(**{field: record[field] for field in fields})
 
 
 async def seed_if_empty(session: AsyncSession, media_root: Path) -> None:

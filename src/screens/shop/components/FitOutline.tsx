@@ -22,6 +22,7 @@ export function FitOutline({product, space, tone}: Props) {
   const {t} = useTranslation();
   const {view, xAxis, yAxis, spaceSize, productSize} = buildOutline(product, space, CANVAS_SIZE);
   const height = Math.max(spaceSize.height, productSize.height);
+  const hasProductSize = productSize.width > 0 || productSize.height > 0;
   // From above, the product touches the back wall. In the other views it stands on the floor.
   const anchorClass = view === 'top' ? 'top-0' : 'bottom-0';
   const xEdgeClass = space[xAxis] === null ? '' : 'border-x-2';
@@ -35,11 +36,13 @@ export function FitOutline({product, space, tone}: Props) {
             className={`absolute border-muted bg-muted/12 ${anchorClass} ${xEdgeClass} ${yEdgeClass}`}
             style={spaceSize}
           />
-          <View
-            testID="product-outline"
-            className={`absolute border-[1.5px] ${anchorClass} ${PRODUCT_CLASSES[tone]}`}
-            style={productSize}
-          />
+          {hasProductSize && (
+            <View
+              testID="product-outline"
+              className={`absolute border-[1.5px] ${anchorClass} ${PRODUCT_CLASSES[tone]}`}
+              style={productSize}
+            />
+          )}
         </View>
       </View>
       <AppText variant="supporting">{t(`spaces.fit.views.${view}`)}</AppText>

@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod/mini';
 
 import {persistSlice} from '@/features/persistence/persistSlice';
+import {endSession} from '@/features/session/sessionSlice';
 
 export const MAX_SPACE_COUNT = 20;
 
@@ -25,7 +26,6 @@ function findSpace(state: SpacesState, spaceId: string | null): Space | undefine
   return state.spaces.find(space => space.id === spaceId);
 }
 
-/** Spaces belong to the phone, as the cart does, so endSession keeps them. */
 const spacesSlice = createSlice({
   name: 'spaces',
   initialState,
@@ -46,6 +46,7 @@ const spacesSlice = createSlice({
       state.currentSpaceId = spaceId;
     },
   },
+  extraReducers: builder => builder.addCase(endSession, () => initialState),
   selectors: {
     selectSpaces: state => state.spaces,
     selectSpace: findSpace,

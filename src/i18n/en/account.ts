@@ -9,7 +9,7 @@ export const account = {
   signOut: {
     title: 'Sign out',
     question: 'Sign out of Dzifa?',
-    help: 'Your orders, favourites and requests are removed from this phone and kept in your account. Your cart stays.',
+    help: 'Your orders, favourites and requests are removed from this phone and kept in your account. Saved spaces and recent searches are erased. Your cart stays.',
     confirm: 'Yes, sign out',
     dismiss: 'Stay signed in',
   },
@@ -55,7 +55,7 @@ export const account = {
     title: 'Delete account',
     warning: 'Deleting your account can’t be undone.',
     removedLabel: 'Removed',
-    removed: 'Your name, number, favourites, designer requests and notifications.',
+    removed: 'Your name, number, favourites, designer requests, notifications and saved spaces.',
     cancelledLabel: 'Cancelled',
     cancelled: 'Submitted orders that we haven’t confirmed yet.',
     keptLabel: 'Kept without your details',

@@ -105,10 +105,10 @@ it('keeps the spaces after a restart', async () => {
   expect(screen.getByText('Hall corner')).toBeVisible();
 });
 
-it('keeps the spaces when the session ends', async () => {
+it('erases the spaces when the session ends', async () => {
   const {store} = await renderSpaces([HALL_CORNER]);
 
   await act(async () => store.dispatch(endSession()));
 
-  expect(screen.getByText('Hall corner')).toBeVisible();
+  expect(screen.queryByText('Hall corner')).toBeNull();
 });

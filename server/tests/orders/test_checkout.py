@@ -50,6 +50,21 @@ async def test_order_number_grows_past_four_digits(create_product, submit_order,
     assert (await submit_order(product))["number"].endswith("-10000")
 
 
+async def test_order_number_follows_order_inserted_in_sql(
+    create_product, submit_order, showroom, execute_sql, time_machine
+):
+    time_machine.move_to(datetime(2026, 1, 8, 12, tzinfo=UTC))
+    await execute_sql(
+        "INSERT INTO orders (number, showroom_id, subtotal_pesewas) VALUES (:number, :id, 100)",
+        number="DZ-260108-0001",
+        id=showroom.id,
+    )
+
+    order = await submit_order(await create_product())
+
+    assert order["number"] == "DZ-260108-0002"
+
+
 async def test_lines_of_one_product_are_merged(create_product, submit_order):
     product = await create_product()
 

@@ -82,6 +82,20 @@ END $$;
 
 CREATE TRIGGER reject_direct_status_change BEFORE UPDATE OF status ON orders
 FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION reject_direct_status_change();
+
+-- Without this, checkout would allocate the number of an order that was inserted in SQL.
+CREATE FUNCTION advance_order_counter() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO order_counters (day, order_count)
+    VALUES (to_date(split_part(NEW.number, '-', 2), 'YYMMDD'), split_part(NEW.number, '-', 3)::int)
+    ON CONFLICT (day) DO UPDATE SET order_count = excluded.order_count
+    WHERE order_counters.order_count < excluded.order_count;
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER advance_order_counter AFTER INSERT OR UPDATE OF number ON orders
+FOR EACH ROW WHEN (NEW.number ~ '^DZ-[0-9]{6}-[0-9]{4,9}$')
+EXECUTE FUNCTION advance_order_counter();
 """
 
 

@@ -47,6 +47,7 @@ async def test_search_finds_full_match(get_product_page, search_text, expected_n
     ("search_text", "name"),
     [
         ("couches", "Linen Sofa"),
+        ("settee", "Linen Sofa"),
         ("sofa", "Linen Couch"),
         ("jute carpet", "Jute Rug"),
         ("carp", "Jute Rug"),

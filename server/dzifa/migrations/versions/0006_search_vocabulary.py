@@ -9,7 +9,7 @@ down_revision = "0005"
 # The words of a row are interchangeable in a query that contains required_word, if there is one.
 SYNONYMS = """
 CREATE VIEW search_synonyms (words, required_word) AS VALUES
-    (ARRAY['sofa', 'couch'], NULL),
+    (ARRAY['sofa', 'couch', 'settee'], NULL),
     (ARRAY['rug', 'carpet'], NULL),
     (ARRAY['coffee', 'centre', 'center'], 'table');
 """

@@ -17,7 +17,13 @@ module.exports = {
   input: './server/openapi.json',
   output: {path: './src/services/generatedSchemas', entryFile: false},
   logs: {file: false},
-  parser: {filters: {operations: {exclude: ['/./']}, schemas: {include: STORED_SCHEMA_NAMES}, orphans: true}},
+  parser: {
+    filters: {
+      operations: {exclude: ['/./']},
+      schemas: {include: STORED_SCHEMA_NAMES},
+      orphans: true,
+    },
+  },
   plugins: [
     {
       name: 'zod',

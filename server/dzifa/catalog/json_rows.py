@@ -8,8 +8,6 @@ from typing import Any
 from pydantic import BaseModel
 from sqlalchemy import Select, Text, cast, func, select
 
-from dzifa.catalog import schemas
-from dzifa.catalog.models import Product
 from dzifa.database import Base
 from dzifa.media.urls import STORED_IMAGE_URL_PATTERN, THUMBNAIL_URL_TEMPLATE
 
@@ -32,9 +30,9 @@ def select_json_array(statement: RowSelect) -> Select[Any]:
     return select(func.coalesce(func.json_agg(rows), func.json_build_array()))
 
 
-def select_product_columns() -> RowSelect:
-    """Select every field of schemas.Product."""
-    image_url = func.nullif(Product.image_urls[1], "")
+def select_product_json(statement: RowSelect) -> Select[str]:
+    """Add thumbnail_url outside `statement`, so that only the rows within its limit compute it."""
+    products = statement.subquery()
+    image_url = func.nullif(products.c.image_urls[1], "")
     thumbnail_url = func.regexp_replace(image_url, STORED_IMAGE_URL_PATTERN, THUMBNAIL_URL_TEMPLATE)
-    statement = select_model_columns(Product, schemas.Product)
-    return statement.add_columns(thumbnail_url.label("thumbnail_url"))
+    return select_json_objects(select(products, thumbnail_url.label("thumbnail_url")))

@@ -25,7 +25,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from dzifa.catalog import schemas, search
 from dzifa.catalog.json_page import JsonProductPage
-from dzifa.catalog.json_rows import RowSelect, select_json_objects, select_product_columns
+from dzifa.catalog.json_rows import RowSelect, select_model_columns, select_product_json
 from dzifa.catalog.models import Category, Product
 from dzifa.catalog.schemas import ProductQuery, ProductSort
 from dzifa.pagination import INTEGER_CURSOR, TIMESTAMP_CURSOR, Keyset, decode_cursor, encode_cursor
@@ -72,7 +72,9 @@ def build_filter_conditions(filter_names: Iterable[str]) -> list[ColumnElement[b
 
 
 def select_products(filter_names: Iterable[str]) -> RowSelect:
-    return select_product_columns().where(*build_filter_conditions(filter_names))
+    return select_model_columns(Product, schemas.Product).where(
+        *build_filter_conditions(filter_names)
+    )
 
 
 # Statements are cached by shape, which saves building them and their cache keys for each request.
@@ -91,7 +93,7 @@ def build_sorted_statement(
         statement = select(statement.offset(0).subquery())
     direction = desc if keyset.is_descending else asc
     ordering = [direction(statement.selected_columns[column.key]) for column in keyset.columns]
-    return select_json_objects(statement.order_by(*ordering).limit(bindparam("limit")))
+    return select_product_json(statement.order_by(*ordering).limit(bindparam("limit")))
 
 
 @lru_cache
@@ -106,8 +108,8 @@ def build_ranked_statement(filter_names: tuple[str, ...]) -> Select[str]:
         ids.offset(bindparam("offset")).limit(bindparam("limit")).scalar_subquery()
     )
     page = func.unnest(page_ids).table_valued("id", with_ordinality="ordinal").render_derived()
-    statement = select_product_columns().join(page, page.c.id == Product.id)
-    return select_json_objects(statement.order_by(page.c.ordinal))
+    statement = select_model_columns(Product, schemas.Product).join(page, page.c.id == Product.id)
+    return select_product_json(statement.order_by(page.c.ordinal))
 
 
 async def fetch_products(

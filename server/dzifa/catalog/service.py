@@ -8,12 +8,7 @@ from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from dzifa.catalog import schemas
-from dzifa.catalog.json_rows import (
-    select_json_array,
-    select_json_objects,
-    select_model_columns,
-    select_product_columns,
-)
+from dzifa.catalog.json_rows import select_json_array, select_model_columns, select_product_json
 from dzifa.catalog.models import Bundle, BundleItem, Category, Product, Showroom
 from dzifa.errors import NotFoundError
 
@@ -52,11 +47,11 @@ def build_detail_statement() -> Select[str]:
         .order_by(Bundle.title)
     )
     product = (
-        select_product_columns()
+        select_model_columns(Product, schemas.Product)
         .add_columns(select_json_array(bundles).label("bundles"))
         .where(Product.id == bindparam("product_id"), Product.active)
     )
-    return select_json_objects(product)
+    return select_product_json(product)
 
 
 async def get_product_detail(

@@ -1,7 +1,7 @@
 import {type ReactNode, useCallback, useLayoutEffect, useRef, useState} from 'react';
 import {type NativeScrollEvent, type NativeSyntheticEvent, ScrollView, View} from 'react-native';
 
-import type {Size} from '@/features/photos/photoGeometry';
+import type {Size} from '@/utils/geometry';
 
 export type PageState = {
   index: number;

@@ -4,8 +4,8 @@ import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
 
-import {fitRect, type Size} from '@/features/photos/photoGeometry';
 import {clampTranslation, INITIAL_ZOOM, scaleZoom} from '@/features/photos/zoom';
+import {fitRect, type Size} from '@/utils/geometry';
 
 import {FittedPhoto, type Photo} from './FittedPhoto';
 import type {PageState} from './Pager';

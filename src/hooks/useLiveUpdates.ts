@@ -1,11 +1,11 @@
 import {useEffect} from 'react';
 
 import {useDeviceServices} from '@/device/DeviceServices';
-import {endRevokedSession} from '@/features/account/signOut';
 import {selectIsOffline} from '@/features/connectivity/connectivitySlice';
-import {selectPushToken} from '@/features/installation/installationSlice';
+import {selectPushToken} from '@/features/notifications/installationSlice';
 import {handleSocketMessage} from '@/features/notifications/liveUpdates';
 import {selectToken} from '@/features/session/sessionSlice';
+import {endRevokedSession} from '@/features/session/signOut';
 import {openEventSocket} from '@/services/eventSocket';
 
 import {useAppDispatch, useAppSelector} from './storeHooks';

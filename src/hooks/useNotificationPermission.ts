@@ -4,7 +4,7 @@ import {useDeviceServices} from '@/device/DeviceServices';
 import {
   recordPermissionRequest,
   selectHasRequestedPermission,
-} from '@/features/installation/installationSlice';
+} from '@/features/notifications/installationSlice';
 import {useGetProfileQuery} from '@/services/accountApi';
 
 import {useAppDispatch, useAppSelector} from './storeHooks';

@@ -3,11 +3,11 @@ import {DeleteAccountScreen} from '@/screens/account/DeleteAccountScreen';
 import {EditProfileScreen} from '@/screens/account/EditProfileScreen';
 import {FavouritesScreen} from '@/screens/account/FavouritesScreen';
 import {NotificationsScreen} from '@/screens/account/NotificationsScreen';
-import {MyRequestsScreen} from '@/screens/inspire/MyRequestsScreen';
+import {MyRequestsScreen} from '@/screens/designRequests/MyRequestsScreen';
 import {CollectionPassScreen} from '@/screens/orders/CollectionPassScreen';
 import {OrderDetailScreen} from '@/screens/orders/OrderDetailScreen';
 import {OrdersScreen} from '@/screens/orders/OrdersScreen';
-import {SpacesScreen} from '@/screens/shop/SpacesScreen';
+import {SpacesScreen} from '@/screens/spaces/SpacesScreen';
 
 import {Stack, TabStack} from './TabStack';
 

@@ -3,7 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {SignInScreen} from '@/screens/auth/SignInScreen';
 import {OrderConfirmationScreen} from '@/screens/cart/OrderConfirmationScreen';
 import {ReviewOrderScreen} from '@/screens/cart/ReviewOrderScreen';
-import {DesignRequestScreen} from '@/screens/inspire/DesignRequestScreen';
+import {DesignRequestScreen} from '@/screens/designRequests/DesignRequestScreen';
 
 import {Tabs} from './Tabs';
 import type {RootStackParamList} from './types';

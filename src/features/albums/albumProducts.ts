@@ -1,5 +1,5 @@
-import type {Point, Rect} from '@/features/photos/photoGeometry';
 import type {Album, PhotoTag, Product} from '@/services/generatedApi';
+import type {Point, Rect} from '@/utils/geometry';
 
 export type PositionedTag = {product: Product; point: Point};
 

@@ -5,7 +5,10 @@ export function isAwaitingReply(status: DesignRequestStatus): status is 'sent' |
 }
 
 /** A reused Idempotency-Key returns the first request, which may predate changes to `input`. */
-export function matchesInput(request: DesignRequest, input: DesignRequestInput): boolean {
+export function matchesDesignRequestInput(
+  request: DesignRequest,
+  input: DesignRequestInput,
+): boolean {
   const fieldNames = Object.keys(input) as (keyof DesignRequestInput)[];
   return fieldNames.every(name => request[name] === input[name]);
 }

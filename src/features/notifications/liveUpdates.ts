@@ -1,12 +1,5 @@
 import type {NotificationService} from '@/device/NotificationService';
 import {
-  recordReceivedNotification,
-  selectNotificationsSyncedUntil,
-  selectPushToken,
-  selectReceivedNotificationIds,
-  setNotificationsSyncedUntil,
-} from '@/features/installation/installationSlice';
-import {
   generatedApi,
   type Notification,
   type Profile,
@@ -14,6 +7,13 @@ import {
 } from '@/services/generatedApi';
 import type {AppDispatch, RootState} from '@/store';
 
+import {
+  recordReceivedNotification,
+  selectNotificationsSyncedUntil,
+  selectPushToken,
+  selectReceivedNotificationIds,
+  setNotificationsSyncedUntil,
+} from './installationSlice';
 import {buildDeviceNotification} from './notificationSubject';
 
 const MAX_MISSED_NOTIFICATIONS = 10;

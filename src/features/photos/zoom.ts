@@ -1,6 +1,6 @@
 import {clamp} from 'react-native-reanimated';
 
-import type {Point, Size} from './photoGeometry';
+import type {Point, Size} from '@/utils/geometry';
 
 const MAX_SCALE = 4;
 

@@ -7,10 +7,10 @@ import {QueryView} from '@/components/QueryView';
 import {Screen} from '@/components/Screen';
 import {CoverListSkeleton} from '@/components/Skeleton';
 import {useOpenShop} from '@/hooks/useOpenShop';
+import {AskDesignerCard} from '@/screens/designRequests/components/AskDesignerCard';
 import {useListAlbumsQuery} from '@/services/catalogApi';
 
 import {AlbumCard} from './components/AlbumCard';
-import {AskDesignerCard} from './components/AskDesignerCard';
 
 export function InspireScreen() {
   const {t} = useTranslation();

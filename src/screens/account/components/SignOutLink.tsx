@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmationSheet} from '@/components/ConfirmationSheet';
-import {signOut} from '@/features/account/signOut';
+import {signOut} from '@/features/session/signOut';
 import {useAppDispatch} from '@/hooks/storeHooks';
 
 import {SettingsLink} from './SettingsGroup';

@@ -7,8 +7,8 @@ import {Icon} from '@/components/Icon';
 import {ProductLink} from '@/components/ProductLink';
 import {RemoteImage} from '@/components/RemoteImage';
 import type {PositionedTag} from '@/features/albums/albumProducts';
-import type {Point, Size} from '@/features/photos/photoGeometry';
 import {shadows} from '@/theme/shadows';
+import type {Point, Size} from '@/utils/geometry';
 import {formatPesewas} from '@/utils/money';
 
 const CARD_WIDTH = 296;

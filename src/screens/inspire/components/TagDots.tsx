@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import type {PositionedTag} from '@/features/albums/albumProducts';
-import type {Point, Rect} from '@/features/photos/photoGeometry';
+import type {Point, Rect} from '@/utils/geometry';
 
 const DOT_SIZE = 22;
 const TARGET_SIZE = 44;

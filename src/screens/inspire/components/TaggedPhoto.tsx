@@ -5,8 +5,8 @@ import {FittedPhoto} from '@/components/FittedPhoto';
 import type {PageState} from '@/components/Pager';
 import {PhotoButton} from '@/components/PhotoButton';
 import {positionTags} from '@/features/albums/albumProducts';
-import {fitRect, type Size} from '@/features/photos/photoGeometry';
 import type {Album, AlbumPhoto, Product} from '@/services/generatedApi';
+import {fitRect, type Size} from '@/utils/geometry';
 
 import {TagCard} from './TagCard';
 import {TagDots} from './TagDots';

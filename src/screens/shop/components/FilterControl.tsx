@@ -9,13 +9,13 @@ import {buildFilterFormValues, createFilterFormSchema} from '@/features/productF
 import {EMPTY_FILTERS, type ProductFilters} from '@/features/productFilters/productFilters';
 import {setCurrentSpaceId} from '@/features/spaces/spacesSlice';
 import {useAppDispatch} from '@/hooks/storeHooks';
+import {useCrossFieldValidation} from '@/hooks/useCrossFieldValidation';
+import {SpaceEditor} from '@/screens/spaces/components/SpaceEditor';
+import {useSpaceEditor} from '@/screens/spaces/useSpaceEditor';
 
-import {useCrossFieldValidation} from '../useCrossFieldValidation';
 import type {ListControls} from '../useListControls';
-import {useSpaceEditor} from '../useSpaceEditor';
 import {FilterButton} from './FilterButton';
 import {FilterForm} from './FilterForm';
-import {SpaceEditor} from './SpaceEditor';
 
 /** The filter button and its sheet. The space editor takes the form's place in that one sheet. */
 export function FilterControl({controls}: {controls: ListControls}) {

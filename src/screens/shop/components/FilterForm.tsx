@@ -8,8 +8,7 @@ import {FormTextField} from '@/components/FormTextField';
 import type {FilterFormValues} from '@/features/productFilters/filterForm';
 import type {ProductFilters} from '@/features/productFilters/productFilters';
 import type {Space} from '@/features/spaces/spacesSlice';
-
-import {SpaceFilterField} from './SpaceFilterField';
+import {SpaceFilterField} from '@/screens/spaces/components/SpaceFilterField';
 
 type Props = {
   form: UseFormReturn<FilterFormValues, unknown, ProductFilters>;

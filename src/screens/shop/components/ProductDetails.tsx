@@ -12,11 +12,11 @@ import {SubtotalBar} from '@/components/SubtotalBar';
 import {addCartLines} from '@/features/cart/addCartLines';
 import {getMaxQty} from '@/features/cart/cartLine';
 import {useAppDispatch} from '@/hooks/storeHooks';
+import {FitSection} from '@/screens/spaces/components/FitSection';
 import type {BundleSummary, Product} from '@/services/generatedApi';
 import {formatPesewas} from '@/utils/money';
 
 import {ContainingBundles} from './ContainingBundles';
-import {FitSection} from './FitSection';
 import {ProductCarousel} from './ProductCarousel';
 import {ProductSpecifications} from './ProductSpecifications';
 

@@ -11,7 +11,7 @@ import {selectIsOffline} from '@/features/connectivity/connectivitySlice';
 import {
   type DesignRequestDraft,
   saveDraft,
-} from '@/features/designRequestDraft/designRequestDraftSlice';
+} from '@/features/designRequests/designRequestDraftSlice';
 import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
 import {useRequireSignIn} from '@/hooks/useRequireSignIn';
 import type {DesignRequestInput} from '@/services/generatedApi';
@@ -46,7 +46,7 @@ export function DesignRequestScreen() {
     requireSignIn(() => sendRequest(input));
   }
 
-  function revealFirstError(errors: FieldErrors<DesignRequestDraft>) {
+  function scrollToFirstError(errors: FieldErrors<DesignRequestDraft>) {
     Keyboard.dismiss();
     const name = FIELD_NAMES.find(fieldName => errors[fieldName]);
     if (name && formViewRef.current) {
@@ -78,7 +78,7 @@ export function DesignRequestScreen() {
             label={t('designRequests.send')}
             isDisabled={isOffline}
             isBusy={submission.status === 'sending'}
-            onPress={form.handleSubmit(submitForm, revealFirstError)}
+            onPress={form.handleSubmit(submitForm, scrollToFirstError)}
           />
         </View>
       </ScrollContent>

@@ -6,8 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {buildSpaceFormValues, createSpaceFormSchema} from '@/features/spaces/spaceForm';
 import {removeSpace, selectSpaces, type Space, upsertSpace} from '@/features/spaces/spacesSlice';
 import {useAppDispatch, useAppSelector} from '@/hooks/storeHooks';
-
-import {useCrossFieldValidation} from './useCrossFieldValidation';
+import {useCrossFieldValidation} from '@/hooks/useCrossFieldValidation';
 
 // Confirmations are steps of one sheet, because iOS cannot present a second Modal over the first.
 type EditorStep = 'form' | 'confirmDelete' | 'confirmDiscard';

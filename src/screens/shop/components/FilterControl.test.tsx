@@ -13,7 +13,7 @@ import {
   typeSearchText,
 } from '@/testing/shopActions';
 
-import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
+import {buildProduct, catalogData} from '../../../../dev/inMemoryApi/catalog';
 
 const ALL_NAMES = ['Floor Mirror', 'Raffia Mirror', 'Pebble Mirror'];
 

@@ -2,8 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {clearDraft} from '@/features/designRequestDraft/designRequestDraftSlice';
-import {matchesInput} from '@/features/designRequests/designRequest';
+import {matchesDesignRequestInput} from '@/features/designRequests/designRequest';
+import {clearDraft} from '@/features/designRequests/designRequestDraftSlice';
 import {sendWithIdempotencyKey} from '@/features/idempotency/idempotencySlice';
 import {showToast} from '@/features/toast/toastSlice';
 import {useAppDispatch} from '@/hooks/storeHooks';
@@ -50,7 +50,7 @@ export function useDesignRequestSubmission(): {
         ),
       );
       dispatch(upsertCachedRequest(request));
-      if (matchesInput(request, input)) {
+      if (matchesDesignRequestInput(request, input)) {
         completeSubmission(request);
       } else {
         setSubmission({status: 'replayed'});

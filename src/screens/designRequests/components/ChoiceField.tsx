@@ -9,7 +9,7 @@ import {
   CONTACT_TIMES,
   DESIGN_STYLES,
   ROOM_TYPES,
-} from '@/features/designRequests/designRequestSchema';
+} from '@/features/designRequests/designRequestForm';
 
 import type {DesignRequestForm} from '../useDesignRequestForm';
 

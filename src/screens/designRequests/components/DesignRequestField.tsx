@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {FormTextField} from '@/components/FormTextField';
-import type {DesignRequestDraft} from '@/features/designRequestDraft/designRequestDraftSlice';
+import type {DesignRequestDraft} from '@/features/designRequests/designRequestDraftSlice';
 
 import type {DesignRequestForm} from '../useDesignRequestForm';
 import {BudgetField} from './BudgetField';

@@ -1,6 +1,7 @@
-import {endSession, selectToken} from '@/features/session/sessionSlice';
 import {accountApi} from '@/services/accountApi';
 import type {AppDispatch, RootState} from '@/store';
+
+import {endSession, selectToken} from './sessionSlice';
 
 const SIGN_OUT_TIMEOUT_MS = 3000;
 

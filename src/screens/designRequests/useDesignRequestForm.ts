@@ -6,8 +6,8 @@ import {
   type DesignRequestDraft,
   saveDraft,
   selectDraft,
-} from '@/features/designRequestDraft/designRequestDraftSlice';
-import {designRequestSchema} from '@/features/designRequests/designRequestSchema';
+} from '@/features/designRequests/designRequestDraftSlice';
+import {designRequestFormSchema} from '@/features/designRequests/designRequestForm';
 import {useAppStore} from '@/hooks/storeHooks';
 import type {DesignRequestInput} from '@/services/generatedApi';
 
@@ -18,7 +18,7 @@ export function useDesignRequestForm(): DesignRequestForm {
   const store = useAppStore();
   const form = useForm({
     defaultValues: selectDraft(store.getState()),
-    resolver: zodResolver(designRequestSchema),
+    resolver: zodResolver(designRequestFormSchema),
     // Chips cannot take focus, so the screen scrolls to the first invalid field instead.
     shouldFocusError: false,
   });

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
 import {FormTextField} from '@/components/FormTextField';
-import {countCharacters, MAX_NOTES_LENGTH} from '@/features/designRequests/designRequestSchema';
+import {countCharacters, MAX_NOTES_LENGTH} from '@/features/designRequests/designRequestForm';
 
 import type {DesignRequestForm} from '../useDesignRequestForm';
 

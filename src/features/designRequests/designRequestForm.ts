@@ -72,7 +72,7 @@ const fieldsSchema = z.object({
 });
 
 /** Validates a DesignRequestDraft and converts it to the API's request body. */
-export const designRequestSchema = z.pipe(
+export const designRequestFormSchema = z.pipe(
   fieldsSchema,
   z.transform((fields): DesignRequestInput => ({
     room_type: fields.roomType,

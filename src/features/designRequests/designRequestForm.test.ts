@@ -1,9 +1,8 @@
-import type {DesignRequestDraft} from '@/features/designRequestDraft/designRequestDraftSlice';
-
-import {designRequestSchema} from './designRequestSchema';
+import type {DesignRequestDraft} from './designRequestDraftSlice';
+import {designRequestFormSchema} from './designRequestForm';
 
 function parseDraft(fields: Partial<DesignRequestDraft>) {
-  return designRequestSchema.safeParse({
+  return designRequestFormSchema.safeParse({
     roomType: 'Bedroom',
     roomSize: '4 × 5 m',
     style: 'boho',

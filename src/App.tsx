@@ -14,6 +14,7 @@ import {PersistGate} from 'redux-persist/integration/react';
 
 import {ToastHost} from '@/components/ToastHost';
 import {type DeviceServices, DeviceServicesContext} from '@/device/DeviceServices';
+import {useBackgroundFlush} from '@/hooks/useBackgroundFlush';
 import {useConnectivityMonitor} from '@/hooks/useConnectivityMonitor';
 import {useDeviceNotifications} from '@/hooks/useDeviceNotifications';
 import {useFavouritesSubscription} from '@/hooks/useFavouritesSubscription';
@@ -35,6 +36,7 @@ export type AppProps = {
 function AppSubscriptions() {
   useConnectivityMonitor();
   useForegroundRefetch();
+  useBackgroundFlush();
   useFavouritesSubscription();
   useLiveUpdates();
   useDeviceNotifications();

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {API_URL} from '../../e2e/support/environment';
 
-export type Transfer = {path: string; sentBytes: number; receivedBytes: number};
+type Transfer = {path: string; sentBytes: number; receivedBytes: number};
 
 function countHeaderBytes(headers: Record<string, string>): number {
   const lines = Object.entries(headers).map(([name, value]) => `${name}: ${value}\r\n`);

@@ -1,6 +1,6 @@
-import {AppText} from './AppText';
 import {BottomSheet} from './BottomSheet';
-import {Button, type ButtonProps} from './Button';
+import {type ButtonProps} from './Button';
+import {ConfirmationPrompt} from './ConfirmationPrompt';
 
 type Props = {
   title: string;
@@ -15,9 +15,11 @@ type Props = {
 export function ConfirmationSheet({message, confirmAction, dismissLabel, ...sheetProps}: Props) {
   return (
     <BottomSheet {...sheetProps}>
-      <AppText className="px-1">{message}</AppText>
-      <Button variant="destructive" {...confirmAction} />
-      <Button variant="outline" label={dismissLabel} onPress={sheetProps.onClose} />
+      <ConfirmationPrompt
+        message={message}
+        confirmAction={confirmAction}
+        dismissAction={{label: dismissLabel, onPress: sheetProps.onClose}}
+      />
     </BottomSheet>
   );
 }

@@ -16,7 +16,7 @@ export function PhotoButton({title, index, photoCount, onPress, children}: Props
   return (
     <Pressable
       role="button"
-      aria-label={t('shop.photoLabel', {name: title, position: index + 1, count: photoCount})}
+      aria-label={t('common.photoLabel', {name: title, position: index + 1, count: photoCount})}
       accessibilityHint={t('common.openPhotoHint')}
       onPress={onPress}
       className="flex-1 active:opacity-90">

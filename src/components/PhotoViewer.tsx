@@ -46,7 +46,7 @@ function ViewerContent({title, photos, currentIndex, onIndexChange, onClose}: Co
             accessible
             role="img"
             tabIndex={page.isCurrent ? 0 : -1}
-            aria-label={t('shop.photoLabel', {
+            aria-label={t('common.photoLabel', {
               name: title,
               position: page.index + 1,
               count: photos.length,

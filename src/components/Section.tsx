@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 
 import {AppText} from './AppText';
+import {Button} from './Button';
 
 type Props = {title: string; action?: ReactNode; children: ReactNode};
 
@@ -16,6 +17,15 @@ export function Section({title, action, children}: Props) {
         {action}
       </View>
       {children}
+    </View>
+  );
+}
+
+/** A text button for a Section's `action`. Negative margins cancel the button's own padding. */
+export function SectionButton({label, onPress}: {label: string; onPress: () => void}) {
+  return (
+    <View className="-my-2 -mr-4">
+      <Button variant="text" label={label} onPress={onPress} />
     </View>
   );
 }

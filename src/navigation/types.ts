@@ -1,24 +1,24 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 
 /** The screens in every tab's stack. They open without leaving the current tab. */
-export type SharedParamList = {
+type SharedParamList = {
   ProductDetail: {productId: string};
   BundleDetail: {bundleId: string};
 };
 
-export type ShopParamList = SharedParamList & {
+type ShopParamList = SharedParamList & {
   Shop: undefined;
   ProductList: {title: string; categorySlug?: string};
   Search: undefined;
 };
 
-export type BundlesParamList = SharedParamList & {Bundles: undefined};
+type BundlesParamList = SharedParamList & {Bundles: undefined};
 
-export type InspireParamList = SharedParamList & {Inspire: undefined; Album: {albumId: string}};
+type InspireParamList = SharedParamList & {Inspire: undefined; Album: {albumId: string}};
 
-export type CartParamList = SharedParamList & {Cart: undefined};
+type CartParamList = SharedParamList & {Cart: undefined};
 
-export type AccountParamList = SharedParamList & {
+type AccountParamList = SharedParamList & {
   Account: undefined;
   Orders: undefined;
   OrderDetail: {orderId: string};

@@ -1,6 +1,6 @@
 import {type DesignRequest, generatedApi} from './generatedApi';
 
-export const designRequestsApi = generatedApi.enhanceEndpoints({
+const designRequestsApi = generatedApi.enhanceEndpoints({
   addTagTypes: ['DesignRequest'],
   endpoints: {
     listDesignRequests: {providesTags: ['DesignRequest']},

@@ -1,7 +1,7 @@
 import {generatedApi, type NotificationPage} from './generatedApi';
 import {type Cursor, CURSOR_PAGINATION} from './pagination';
 
-export const notificationsApi = generatedApi
+const notificationsApi = generatedApi
   .enhanceEndpoints({addTagTypes: ['Notification']})
   .injectEndpoints({
     endpoints: build => ({

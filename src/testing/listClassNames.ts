@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import ts from 'typescript';
 
-export type ClassUsage = {className: string; filePath: string};
+type ClassUsage = {className: string; filePath: string};
 
 /** Matches `className`, `cardClassName`, `colorClass` and `TINT_CLASSES`. */
 const CLASS_IDENTIFIER_PATTERN = /class(es|_?names?)?$/i;

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 import type {Product} from '@/services/generatedApi';
 
-export const MAX_LINE_QTY = 20;
+const MAX_LINE_QTY = 20;
 export const MAX_LINE_COUNT = 100;
 
 export const cartLineSchema = z.object({
@@ -34,12 +34,16 @@ export function getMaxQty(product: ProductSnapshot): number {
   return product.active ? Math.min(product.stock_qty, MAX_LINE_QTY) : 0;
 }
 
+export function countAvailableItems(items: {product: ProductSnapshot}[]): number {
+  return items.filter(item => getMaxQty(item.product) > 0).length;
+}
+
 /** Returns `line.qty` capped by current stock: 0 for a withdrawn or sold-out product. */
 export function getOrderableQty(line: CartLine): number {
   return Math.min(line.qty, getMaxQty(line.product));
 }
 
-export function getLineTotal(line: CartLine): number {
+function getLineTotal(line: CartLine): number {
   return line.product.price_pesewas * getOrderableQty(line);
 }
 

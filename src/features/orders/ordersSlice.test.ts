@@ -1,6 +1,7 @@
 import {waitFor} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 
+import {MAX_STORED_JSON_LENGTH} from '@/features/persistence/sizeLimit';
 import type {Order} from '@/services/generatedApi';
 import {ordersApi} from '@/services/ordersApi';
 import type {AppStore} from '@/store';
@@ -13,7 +14,6 @@ import {
   changeOrderStatus,
   orderData,
 } from '../../../dev/inMemoryApi/orders';
-import {MAX_STORED_JSON_LENGTH} from '../persistence/sizeLimit';
 import {selectOrderList, selectStoredOrder, selectStoredOrders} from './ordersSlice';
 
 const {getOrder, listOrderPages} = ordersApi.endpoints;

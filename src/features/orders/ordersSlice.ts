@@ -42,7 +42,9 @@ function mergeOrders(copies: Order[]): Order[] {
       ordersById.set(copy.id, copy);
     }
   }
-  return [...ordersById.values()].sort((a, b) => dayjs(b.created_at).diff(a.created_at));
+  return [...ordersById.values()].sort((first, second) =>
+    dayjs(second.created_at).diff(first.created_at),
+  );
 }
 
 /** Drops the oldest closed orders first. */

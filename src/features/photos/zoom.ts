@@ -5,7 +5,7 @@ import type {Point, Size} from '@/utils/geometry';
 const MAX_SCALE = 4;
 
 /** `x` and `y` translate the photo's centre from the frame's centre. */
-export type Zoom = Point & {scale: number};
+type Zoom = Point & {scale: number};
 
 export const INITIAL_ZOOM: Zoom = {scale: 1, x: 0, y: 0};
 

@@ -5,7 +5,7 @@ import {AXES, type Axis, type Dimensions} from '@/utils/dimensions';
 /** `clearanceCm` is the space's length minus the product's: negative if the product is larger. */
 type Clearance = {axis: Axis; clearanceCm: number};
 
-export type Fit =
+type Fit =
   | {status: 'fits'; spareCm: number}
   | {status: 'too_large'; exceededAxes: Clearance[]}
   | {status: 'unknown'; unknownAxes: Axis[]};

@@ -1,11 +1,11 @@
 import type {Axis, Dimensions} from '@/utils/dimensions';
+import type {Size} from '@/utils/geometry';
 
 import {getClearances} from './fit';
 
 type Projection = {view: 'front' | 'top' | 'side'; xAxis: Axis; yAxis: Axis};
-type Size = {width: number; height: number};
 
-export type Outline = Projection & {spaceSize: Size; productSize: Size};
+type Outline = Projection & {spaceSize: Size; productSize: Size};
 
 const FRONT: Projection = {view: 'front', xAxis: 'width_cm', yAxis: 'height_cm'};
 const TOP: Projection = {view: 'top', xAxis: 'width_cm', yAxis: 'depth_cm'};

@@ -54,7 +54,7 @@ export function createSpaceFormSchema(otherSpaces: Space[]) {
     );
 }
 
-export type SpaceFormValues = z.input<ReturnType<typeof createSpaceFormSchema>>;
+type SpaceFormValues = z.input<ReturnType<typeof createSpaceFormSchema>>;
 
 export function buildSpaceFormValues(space: Space | undefined): SpaceFormValues {
   return {

@@ -16,6 +16,7 @@ export const common = {
   decreaseQty: 'Decrease quantity of {{name}}',
   increaseQty: 'Increase quantity of {{name}}',
   clearSearch: 'Clear search',
+  photoLabel: '{{name}}, photo {{position}} of {{count}}',
   photoPosition: '{{position}} of {{count}}',
   previousPhoto: 'Previous photo',
   nextPhoto: 'Next photo',

@@ -49,7 +49,6 @@ export const shop = {
   recentSearches: 'Recent searches',
   clearRecentSearches: 'Clear all',
   removeRecentSearch: 'Remove {{searchText}} from recent searches',
-  photoLabel: '{{name}}, photo {{position}} of {{count}}',
   productTitle: 'Product',
   dimensions: 'Dimensions',
   dimensionsUnknown: 'Ask the showroom for the measurements.',

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -16,6 +15,7 @@ import {StatusMessage} from '@/components/StatusMessage';
 import {selectUnitCount} from '@/features/cart/cartSlice';
 import {useAppSelector} from '@/hooks/storeHooks';
 import {useFirstPermissionRequest} from '@/hooks/useNotificationPermission';
+import {useOpenInAccountTab} from '@/hooks/useOpenInAccountTab';
 import {useOpenShop} from '@/hooks/useOpenShop';
 import type {ScreenProps} from '@/screens/ScreenProps';
 import type {Order} from '@/services/generatedApi';
@@ -47,18 +47,14 @@ function OrderReceipt({order}: {order: Order}) {
 
 function OrderConfirmation({orderId}: {orderId: string}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const openInAccountTab = useOpenInAccountTab();
   const openShop = useOpenShop();
   const query = useGetOrderQuery({orderId});
   const remainingUnitCount = useAppSelector(selectUnitCount);
   useFirstPermissionRequest();
 
   function openOrder() {
-    navigation.navigate(
-      'Tabs',
-      {screen: 'AccountTab', params: {screen: 'OrderDetail', params: {orderId}, initial: false}},
-      {pop: true},
-    );
+    openInAccountTab({screen: 'OrderDetail', params: {orderId}});
   }
 
   return (

@@ -1,12 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
+import {useOpenInAccountTab} from '@/hooks/useOpenInAccountTab';
 
-/** Returns a function that closes the screens over the tabs and opens My requests. */
+/** Returns a function that opens My requests, or goes back to it if it is in the stack. */
 export function useOpenMyRequests(): (params?: {requestId: string}) => void {
-  const navigation = useNavigation();
-  return params =>
-    navigation.navigate(
-      'Tabs',
-      {screen: 'AccountTab', params: {screen: 'MyRequests', params, initial: false, pop: true}},
-      {pop: true},
-    );
+  const openInAccountTab = useOpenInAccountTab();
+  return params => openInAccountTab({screen: 'MyRequests', params, pop: true});
 }

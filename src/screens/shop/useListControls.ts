@@ -10,7 +10,7 @@ import {useAppSelector} from '@/hooks/storeHooks';
 import type {ProductListArgs} from '@/services/catalogApi';
 import type {ProductSort} from '@/services/generatedApi';
 
-export type SortOption = ProductSort | 'relevance';
+type SortOption = ProductSort | 'relevance';
 
 const LIST_SORT_OPTIONS = ['newest', 'price_asc', 'price_desc'] as const;
 const SEARCH_SORT_OPTIONS = ['relevance', ...LIST_SORT_OPTIONS] as const;

@@ -2,13 +2,11 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Button} from '@/components/Button';
 import {Card} from '@/components/Card';
 import {Icon} from '@/components/Icon';
-import {Notice} from '@/components/Notice';
+import {RetryNotice} from '@/components/RetryNotice';
 import {Skeleton} from '@/components/Skeleton';
 import {useGetProfileQuery} from '@/services/accountApi';
-import {getErrorMessage} from '@/services/getErrorMessage';
 import {formatPhone} from '@/utils/phone';
 
 /** The customer's name and number. Its error state is compact, so the links below stay in view. */
@@ -19,8 +17,7 @@ export function ProfileCard() {
   if (!profile) {
     return error && !isFetching ? (
       <View className="gap-1">
-        <Notice tone="warning" message={getErrorMessage(error)} />
-        <Button variant="text" label={t('common.retry')} onPress={refetch} />
+        <RetryNotice error={error} onRetry={refetch} />
       </View>
     ) : (
       <Skeleton className="h-[90px] rounded-card" />

@@ -9,14 +9,14 @@ import {ScrollContent} from '@/components/ScrollContent';
 import {Section} from '@/components/Section';
 import {SubtotalBar} from '@/components/SubtotalBar';
 import {addCartLines} from '@/features/cart/addCartLines';
-import {getMaxQty} from '@/features/cart/cartLine';
+import {countAvailableItems} from '@/features/cart/cartLine';
 import {useAppDispatch} from '@/hooks/storeHooks';
 import type {Bundle} from '@/services/generatedApi';
 
 export function BundleDetails({bundle}: {bundle: Bundle}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const availableCount = bundle.items.filter(item => getMaxQty(item.product) > 0).length;
+  const availableCount = countAvailableItems(bundle.items);
 
   function addBundle() {
     dispatch(

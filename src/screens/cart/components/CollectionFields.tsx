@@ -4,9 +4,7 @@ import {View} from 'react-native';
 
 import {Checkbox} from '@/components/Checkbox';
 import {FormTextField} from '@/components/FormTextField';
-
-export const MAX_COLLECTOR_NAME_LENGTH = 80;
-const MAX_NOTE_LENGTH = 500;
+import {MAX_COLLECTOR_NAME_LENGTH, MAX_NOTE_LENGTH} from '@/features/orders/orderLimits';
 
 export type ReviewFormValues = {collectorName: string; note: string; isConfirmed: boolean};
 

@@ -40,7 +40,7 @@ export function DesignRequestNotice({submission}: {submission: Submission}) {
   const isOffline = useAppSelector(selectIsOffline);
   const isSignedIn = useAppSelector(selectIsSignedIn);
 
-  // Ending the session aborts the request, so its error does not identify the 401.
+  // A session that ends while the request is pending aborts it, and an abort has no error code.
   if (submission.status === 'failed' && !isSignedIn) {
     return <Notice tone="error" message={t('errors.unauthorized')} />;
   }

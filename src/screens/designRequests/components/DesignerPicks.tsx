@@ -6,7 +6,7 @@ import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ProductLineList} from '@/components/ProductLineList';
 import {addCartLines} from '@/features/cart/addCartLines';
-import {getMaxQty} from '@/features/cart/cartLine';
+import {countAvailableItems} from '@/features/cart/cartLine';
 import {useAppDispatch} from '@/hooks/storeHooks';
 import type {DesignRequest} from '@/services/generatedApi';
 
@@ -16,7 +16,7 @@ export function DesignerPicks({request}: {request: DesignRequest}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {items} = request;
-  const availableCount = items.filter(item => getMaxQty(item.product) > 0).length;
+  const availableCount = countAvailableItems(items);
   return (
     <View className="gap-3">
       <AppText variant="label">{t('designRequests.picks')}</AppText>

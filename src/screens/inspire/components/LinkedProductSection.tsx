@@ -1,12 +1,11 @@
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '@/components/AppText';
-import {Button} from '@/components/Button';
 import {Notice} from '@/components/Notice';
 import {ProductRail} from '@/components/ProductRail';
+import {RetryNotice} from '@/components/RetryNotice';
 import {Section} from '@/components/Section';
 import {Skeleton} from '@/components/Skeleton';
-import {getErrorMessage} from '@/services/getErrorMessage';
 
 import type {LinkedProducts} from '../useLinkedProducts';
 
@@ -22,12 +21,7 @@ export function LinkedProductSection({title, linkedProducts}: Props) {
       return isEmpty && <Skeleton className="h-64 rounded-card" />;
     }
     if (error) {
-      return (
-        <>
-          <Notice tone="warning" message={getErrorMessage(error)} />
-          <Button variant="text" label={t('common.retry')} onPress={refetch} />
-        </>
-      );
+      return <RetryNotice error={error} onRetry={refetch} />;
     }
     return isEmpty && <Notice message={t('inspire.productsUnavailable')} />;
   }

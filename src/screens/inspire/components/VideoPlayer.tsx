@@ -1,5 +1,5 @@
-import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef, useState} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
@@ -20,11 +20,12 @@ const POSTER_STATES = {
 /** A poster that loads the video when tapped. Leaving the screen ends playback and download. */
 export function VideoPlayer({url, posterUrl}: {url: string; posterUrl: string | null}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const [status, setStatus] = useState<'idle' | 'streaming' | 'failed'>('idle');
   const positionSeconds = useRef(0);
 
-  useFocusEffect(useCallback(() => () => setStatus('idle'), []));
+  useEffect(() => navigation.addListener('blur', () => setStatus('idle')), [navigation]);
 
   if (status === 'streaming') {
     return (

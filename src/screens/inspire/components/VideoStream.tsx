@@ -1,8 +1,9 @@
-import {useEffect, useRef, useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, AppState, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Video, {type VideoRef} from 'react-native-video';
 
+import {useAppStateListener} from '@/hooks/useAppStateListener';
 import {usePalette} from '@/theme/usePalette';
 import {resolveMediaUrl} from '@/utils/apiUrl';
 
@@ -32,14 +33,11 @@ export function VideoStream({url, initialPositionSeconds, onPositionChange, onEr
   });
 
   // The player suspends itself in the background, but would resume unasked on return.
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'background') {
-        videoRef.current?.pause();
-      }
-    });
-    return () => subscription.remove();
-  }, []);
+  useAppStateListener(appState => {
+    if (appState === 'background') {
+      videoRef.current?.pause();
+    }
+  });
 
   return (
     <View className="aspect-[4/3] w-full bg-scrim">

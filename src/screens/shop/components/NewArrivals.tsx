@@ -1,10 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {Button} from '@/components/Button';
 import {ProductRail} from '@/components/ProductRail';
-import {Section} from '@/components/Section';
+import {Section, SectionButton} from '@/components/Section';
 import type {Product} from '@/services/generatedApi';
 
 export function NewArrivals({products}: {products: Product[]}) {
@@ -15,13 +13,10 @@ export function NewArrivals({products}: {products: Product[]}) {
     <Section
       title={title}
       action={
-        <View className="-my-2 -mr-4">
-          <Button
-            variant="text"
-            label={t('shop.seeAll')}
-            onPress={() => navigation.navigate('ProductList', {title})}
-          />
-        </View>
+        <SectionButton
+          label={t('shop.seeAll')}
+          onPress={() => navigation.navigate('ProductList', {title})}
+        />
       }>
       <ProductRail products={products} />
     </Section>

@@ -2,13 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {AppText} from '@/components/AppText';
-import {Button} from '@/components/Button';
 import {DividedCard} from '@/components/DividedCard';
 import {EmptyState} from '@/components/EmptyState';
 import {Icon} from '@/components/Icon';
 import {IconButton} from '@/components/IconButton';
 import {ScrollContent} from '@/components/ScrollContent';
-import {Section} from '@/components/Section';
+import {Section, SectionButton} from '@/components/Section';
 import {
   clearRecentSearches,
   removeRecentSearch,
@@ -62,13 +61,10 @@ export function RecentSearches({minQueryLength, onSelect}: Props) {
       <Section
         title={t('shop.recentSearches')}
         action={
-          <View className="-my-2 -mr-4">
-            <Button
-              variant="text"
-              label={t('shop.clearRecentSearches')}
-              onPress={() => dispatch(clearRecentSearches())}
-            />
-          </View>
+          <SectionButton
+            label={t('shop.clearRecentSearches')}
+            onPress={() => dispatch(clearRecentSearches())}
+          />
         }>
         <DividedCard>
           {searchTexts.map(text => (

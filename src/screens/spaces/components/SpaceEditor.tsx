@@ -1,24 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '@/components/AppText';
 import {BottomSheet} from '@/components/BottomSheet';
-import {Button, type ButtonProps} from '@/components/Button';
+import {ConfirmationPrompt, type ConfirmationPromptProps} from '@/components/ConfirmationPrompt';
 import {useAnnouncement} from '@/hooks/useAnnouncement';
 
 import type {SpaceEditorState} from '../useSpaceEditor';
 import {SpaceForm} from './SpaceForm';
 
-type ConfirmationProps = {message: string; confirmAction: ButtonProps; dismissAction: ButtonProps};
-
-function ConfirmationStep({message, confirmAction, dismissAction}: ConfirmationProps) {
-  useAnnouncement(message);
-  return (
-    <>
-      <AppText className="px-1">{message}</AppText>
-      <Button variant="destructive" {...confirmAction} />
-      <Button variant="outline" {...dismissAction} />
-    </>
-  );
+function ConfirmationStep(promptProps: ConfirmationPromptProps) {
+  useAnnouncement(promptProps.message);
+  return <ConfirmationPrompt {...promptProps} />;
 }
 
 /** The editor's current step, as the content of a BottomSheet. */

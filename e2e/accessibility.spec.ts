@@ -78,8 +78,7 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await auditScreen(shopper, 'Progress');
       await shopper.getButton('Show collection pass').click();
       await auditScreen(shopper, 'Collection code');
-      await shopper.openTab('Account');
-      await shopper.getButton('Orders').click();
+      await shopper.openAccountLink('Orders');
       await auditScreen(shopper, 'Submitted');
     });
 

@@ -1,20 +1,15 @@
 import {expect, test} from './support/fixtures';
 import {Shopper} from './support/Shopper';
 
-async function openAccountLink(shopper: Shopper, name: string) {
-  await shopper.openTab('Account');
-  await shopper.getButton(name).click();
-}
-
 async function saveFavourite(shopper: Shopper, productName: string) {
   await shopper.openProduct(productName);
   await shopper.getButton(`Add ${productName} to favourites`).click();
-  await openAccountLink(shopper, 'Favourites');
+  await shopper.openAccountLink('Favourites');
   await expect(shopper.getText(productName)).toBeVisible();
 }
 
 async function saveName(shopper: Shopper, name: string) {
-  await openAccountLink(shopper, 'Edit profile');
+  await shopper.openAccountLink('Edit profile');
   await shopper.page.getByLabel('Your name').fill(name);
   await shopper.getButton('Save').click();
   await expect(shopper.getText(name)).toBeVisible();
@@ -27,7 +22,7 @@ test('a favourite of a guest is saved after sign-in', async ({shopper}) => {
   await shopper.completeSignIn();
 
   await expect(shopper.getButton('Remove Rattan Mirror from favourites')).toBeVisible();
-  await openAccountLink(shopper, 'Favourites');
+  await shopper.openAccountLink('Favourites');
   await expect(shopper.getText('Rattan Mirror')).toBeVisible();
 });
 
@@ -36,7 +31,7 @@ test('the number of a deleted account gets an empty profile', async ({shopper, p
   await saveName(shopper, 'Deleted Customer');
   await saveFavourite(shopper, 'Rattan Mirror');
 
-  await openAccountLink(shopper, 'Delete account');
+  await shopper.openAccountLink('Delete account');
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await shopper.getButton('Delete my account').click();
   await expect(shopper.getText('Shop by category')).toBeVisible();
@@ -60,7 +55,7 @@ test('a second customer on the phone sees nothing of the first', async ({
   await expect(page.getByTestId('notification-tray')).toContainText(orderNumber);
   await shopper.getButton('Continue shopping').click();
 
-  await openAccountLink(shopper, 'Sign out');
+  await shopper.openAccountLink('Sign out');
   await shopper.getButton('Yes, sign out').click();
   const secondShopper = new Shopper(page);
   await secondShopper.signIn();
@@ -69,7 +64,7 @@ test('a second customer on the phone sees nothing of the first', async ({
   expect(JSON.stringify(await page.context().storageState())).not.toMatch(firstCustomerData);
   await expect(page.locator('body')).not.toContainText(firstCustomerData);
   for (const linkName of ['Favourites', 'Orders', 'Notifications']) {
-    await openAccountLink(secondShopper, linkName);
+    await secondShopper.openAccountLink(linkName);
     await expect(secondShopper.getText(`No ${linkName.toLowerCase()} yet`)).toBeVisible();
   }
 });

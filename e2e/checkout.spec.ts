@@ -41,8 +41,7 @@ test.describe('as a customer', () => {
 
     await expect(shopper.getText('Pay at collection')).toBeVisible();
     await shopper.getButton('Continue shopping').click();
-    await shopper.openTab('Account');
-    await shopper.getButton('Orders').click();
+    await shopper.openAccountLink('Orders');
     await expect(shopper.getButton(new RegExp(orderNumber))).toContainText('Submitted');
   });
 
@@ -84,8 +83,7 @@ test.describe('as a customer', () => {
     await shopper.startCheckout();
     await submitAndLoseResponse(shopper);
     await shopper.getButton('Back').click();
-    await shopper.openTab('Account');
-    await shopper.getButton('Orders').click();
+    await shopper.openAccountLink('Orders');
     await shopper.getButton(/DZ-/).click();
     await shopper.getButton('Cancel order').click();
     await shopper.getButton('Yes, cancel order').click();

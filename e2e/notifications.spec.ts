@@ -34,8 +34,7 @@ test('an open timeline updates with notifications off', async ({shopper, staffAp
   await staffApi.advanceOrder(orderNumber, ['confirmed']);
 
   await expect(getReachedStep(page, 'Confirmed')).toBeVisible();
-  await shopper.openTab('Account');
-  await shopper.getButton('Notifications').click();
+  await shopper.openAccountLink('Notifications');
   await expect(shopper.getText('No notifications yet')).toBeVisible();
 });
 

@@ -63,8 +63,7 @@ test('what a customer has seen opens after an offline restart', async ({shopper,
   });
 
   await test.step('the order and its pass', async () => {
-    await shopper.openTab('Account');
-    await shopper.getButton('Orders').click();
+    await shopper.openAccountLink('Orders');
     await shopper.getButton(new RegExp(orderNumber)).click();
     await shopper.getButton('Show collection pass').click();
     await expectUnderBanner(orderNumber);

@@ -68,17 +68,10 @@ test('the pass shares the code that staff accept at hand-over', async ({
       `2 × ${product.name} (W 120 × D 40 × H 45 cm)`,
     ]),
   );
-  const {items} = await staffApi.sendRequest<{items: {id: string}[]}>(
-    'GET',
-    `/staff/orders?q=${orderNumber}`,
-  );
-  const collectedOrder = await staffApi.sendRequest(
-    'POST',
-    `/staff/orders/${items[0]?.id}/status`,
-    {
-      status: 'collected',
-      collection_code: /Collection code: (\d{6})/.exec(sharedText)?.[1] ?? 'missing',
-    },
-  );
+  const orderId = await staffApi.findOrderId(orderNumber);
+  const collectedOrder = await staffApi.sendRequest('POST', `/staff/orders/${orderId}/status`, {
+    status: 'collected',
+    collection_code: /Collection code: (\d{6})/.exec(sharedText)?.[1] ?? 'missing',
+  });
   expect(collectedOrder).toMatchObject({status: 'collected', collector_name: 'Kofi Mensah'});
 });

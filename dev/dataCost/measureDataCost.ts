@@ -1,5 +1,5 @@
 // Measures the mobile data that a launch costs with the demo catalogue, and fails over the budget.
-// Usage: npx playwright test --config dev/dataCost
+// Usage: npm run measure:data
 import {chromium, expect, test} from '@playwright/test';
 
 import {CHROMIUM_PATH, METRO_URL} from '../../e2e/support/environment';

@@ -2,9 +2,8 @@ import {http, HttpResponse} from 'msw';
 
 import type {CodeReceipt, Profile, ProfileChanges, SignInResult} from '@/services/generatedApi';
 
-import {SEED_TIMESTAMP} from './catalog';
 import {getRouteUrl} from './responses';
-import {createSeededData} from './seededData';
+import {createSeededData, SEED_TIMESTAMP} from './seededData';
 
 export const SESSION_TOKEN = 'in-memory-session-token';
 

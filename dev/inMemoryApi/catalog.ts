@@ -13,9 +13,7 @@ import type {
 } from '@/services/generatedApi';
 
 import {buildRecordResponse, getRouteUrl, slicePage} from './responses';
-import {createSeededData} from './seededData';
-
-export const SEED_TIMESTAMP = '2027-01-08T10:00:00Z';
+import {createSeededData, SEED_TIMESTAMP} from './seededData';
 
 export const MIRRORS: Category = {
   id: 'mirrors',

@@ -9,9 +9,8 @@ import type {
 } from '@/services/generatedApi';
 
 import {accountData} from './account';
-import {SEED_TIMESTAMP} from './catalog';
 import {buildRecordResponse, getRouteUrl} from './responses';
-import {createSeededData} from './seededData';
+import {createSeededData, SEED_TIMESTAMP} from './seededData';
 
 export function buildDesignRequestItem(product: Product, qty = 1): DesignRequestItem {
   return {product_id: product.id, product, qty, line_total_pesewas: product.price_pesewas * qty};

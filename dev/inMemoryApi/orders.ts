@@ -13,9 +13,9 @@ import type {
 } from '@/services/generatedApi';
 
 import {accountData} from './account';
-import {buildProduct, catalogData, SEED_TIMESTAMP, SHOWROOM} from './catalog';
+import {buildProduct, catalogData, SHOWROOM} from './catalog';
 import {buildRecordResponse, getRouteUrl, slicePage} from './responses';
-import {createSeededData} from './seededData';
+import {createSeededData, SEED_TIMESTAMP} from './seededData';
 
 export function buildOrderLine(product: Product, qty = 1): OrderLine {
   return {

@@ -1,3 +1,5 @@
+export const SEED_TIMESTAMP = '2027-01-08T10:00:00Z';
+
 const resetCallbacks: (() => void)[] = [];
 
 /** Returns mutable data that resetSeededData restores to a fresh `createSeed()`. */

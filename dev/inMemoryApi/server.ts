@@ -1,4 +1,4 @@
-import {http, HttpResponse} from 'msw';
+import {http, HttpResponse, type JsonBodyType} from 'msw';
 import {setupServer} from 'msw/node';
 
 import type {Health} from '@/services/generatedApi';
@@ -13,7 +13,7 @@ import {notificationHandlers} from './notifications';
 import {orderHandlers} from './orders';
 import {buildErrorResponse, getRouteUrl} from './responses';
 
-type Method = 'get' | 'post' | 'put' | 'patch' | 'delete';
+type Method = 'all' | 'get' | 'post' | 'put' | 'patch' | 'delete';
 
 /** The in-memory API. It applies no business rule: a test scripts each refusal. */
 export const apiServer = setupServer(
@@ -27,6 +27,11 @@ export const apiServer = setupServer(
   ...notificationHandlers,
   ...orderHandlers,
 );
+
+/** Answers every matching request with `body`. */
+export function stubResponse(method: Method, path: string, body: JsonBodyType): void {
+  apiServer.use(http[method](getRouteUrl(path), () => HttpResponse.json(body)));
+}
 
 export function refuseNextRequest(
   method: Method,
@@ -59,12 +64,12 @@ export function recordRequests(method: Method, path: string): Request[] {
   return requests;
 }
 
-/** Suspends the next matching request. Returns the function that resumes it. */
-export function suspendNextRequest(method: Method, path: string): () => void {
-  let resumeRequest: () => void;
+/** Leaves the matching requests unanswered until the returned function is called. */
+export function suspendRequests(method: Method, path: string): () => void {
+  let resumeRequests: () => void;
   const resumption = new Promise<void>(resolve => {
-    resumeRequest = resolve;
+    resumeRequests = resolve;
   });
-  apiServer.use(http[method](getRouteUrl(path), () => resumption, {once: true}));
-  return () => resumeRequest();
+  apiServer.use(http[method](getRouteUrl(path), () => resumption));
+  return () => resumeRequests();
 }

@@ -37,6 +37,11 @@ export class Shopper {
     await tab.click();
   }
 
+  async openAccountLink(name: string): Promise<void> {
+    await this.openTab('Account');
+    await this.getButton(name).click();
+  }
+
   async searchProducts(searchText: string): Promise<void> {
     await this.openTab('Shop');
     await this.getButton('Search the shop').click();

@@ -29,13 +29,18 @@ export class StaffApi {
     await this.sendRequest('PATCH', `/staff/products/${product.id}`, changes);
   }
 
-  async advanceOrder(orderNumber: string, statuses: OrderStatus[]): Promise<void> {
+  async findOrderId(orderNumber: string): Promise<string | undefined> {
     const {items} = await this.sendRequest<{items: {id: string}[]}>(
       'GET',
       `/staff/orders?q=${orderNumber}`,
     );
+    return items[0]?.id;
+  }
+
+  async advanceOrder(orderNumber: string, statuses: OrderStatus[]): Promise<void> {
+    const orderId = await this.findOrderId(orderNumber);
     for (const status of statuses) {
-      await this.sendRequest('POST', `/staff/orders/${items[0]?.id}/status`, {status});
+      await this.sendRequest('POST', `/staff/orders/${orderId}/status`, {status});
     }
   }
 }

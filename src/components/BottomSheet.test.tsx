@@ -2,7 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {Keyboard, Modal} from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {openSpaceSheet} from '@/testing/spaceActions';
 
 jest.mock('react-native-reanimated', () => ({
   __esModule: true,
@@ -10,17 +10,12 @@ jest.mock('react-native-reanimated', () => ({
   useReducedMotion: jest.fn(),
 }));
 
-async function openSheet() {
-  await renderApp({tab: 'AccountTab', route: {name: 'Spaces'}});
-  await pressButton('Add a space');
-}
-
 const getModal = () => screen.UNSAFE_getByType(Modal);
 
 beforeEach(() => jest.mocked(useReducedMotion).mockReturnValue(false));
 
 it('closes on the Android back button', async () => {
-  await openSheet();
+  await openSpaceSheet();
 
   fireEvent(getModal(), 'requestClose');
 
@@ -28,7 +23,7 @@ it('closes on the Android back button', async () => {
 });
 
 it("closes on VoiceOver's escape gesture", async () => {
-  await openSheet();
+  await openSpaceSheet();
 
   fireEvent(screen.getByRole('button', {name: 'Save space'}), 'accessibilityEscape');
 
@@ -36,7 +31,7 @@ it("closes on VoiceOver's escape gesture", async () => {
 });
 
 it('hides when its screen loses focus', async () => {
-  await openSheet();
+  await openSpaceSheet();
 
   fireEvent.press(screen.getByLabelText(/^Cart/));
 
@@ -46,7 +41,7 @@ it('hides when its screen loses focus', async () => {
 it('dismisses the keyboard when it opens', async () => {
   const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  await openSheet();
+  await openSpaceSheet();
 
   expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });
@@ -54,7 +49,7 @@ it('dismisses the keyboard when it opens', async () => {
 it('does not animate when motion is reduced', async () => {
   jest.mocked(useReducedMotion).mockReturnValue(true);
 
-  await openSheet();
+  await openSpaceSheet();
 
   expect(getModal().props.animationType).toBe('none');
 });

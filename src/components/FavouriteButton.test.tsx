@@ -1,11 +1,18 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {holdRequests} from '@/testing/holdRequests';
-import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {completeSignIn} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
 import {favouriteData} from '../../dev/inMemoryApi/favourites';
-import {disconnectNetwork, recordRequests, refuseNextRequest} from '../../dev/inMemoryApi/server';
+import {
+  disconnectNetwork,
+  recordRequests,
+  refuseNextRequest,
+  suspendRequests,
+} from '../../dev/inMemoryApi/server';
 import * as IconModule from './Icon';
 
 const ADD_LABEL = 'Add Rattan Mirror to favourites';
@@ -26,13 +33,13 @@ beforeEach(() => {
 });
 
 it('fills the heart before the server answers', async () => {
-  const {releaseRequests} = holdRequests('/favourites/:id');
+  const resumeRequests = suspendRequests('all', '/favourites/:id');
   await renderProductList();
 
   await pressButton(ADD_LABEL);
 
   expect(await screen.findByRole('button', {name: REMOVE_LABEL})).toBeVisible();
-  releaseRequests();
+  resumeRequests();
   await waitFor(() => expect(favouriteData.products).toEqual([mirror]));
 });
 
@@ -58,27 +65,28 @@ it('rolls back a failed removal', async () => {
 });
 
 it('sends the second of two rapid taps only after the first is answered', async () => {
-  const {heldRequests, releaseRequests} = holdRequests('/favourites/:id');
+  const resumeRequests = suspendRequests('all', '/favourites/:id');
+  const requests = recordRequests('all', '/favourites/:id');
   const {store} = await renderProductList();
 
   await pressButton(ADD_LABEL);
   await pressButton(REMOVE_LABEL);
   await screen.findByRole('button', {name: ADD_LABEL});
 
-  const sentMethods = heldRequests.map(({method}) => method);
-  releaseRequests();
+  const sentMethods = requests.map(({method}) => method);
+  resumeRequests();
   await waitForIdleApi(store);
   expect(sentMethods).toEqual(['PUT']);
 });
 
 it('ends in the state of the last tap', async () => {
-  const {releaseRequests} = holdRequests('/favourites/:id');
+  const resumeRequests = suspendRequests('all', '/favourites/:id');
   const {store} = await renderProductList();
 
   await pressButton(ADD_LABEL);
   await pressButton(REMOVE_LABEL);
   await screen.findByRole('button', {name: ADD_LABEL});
-  releaseRequests();
+  resumeRequests();
 
   await waitForIdleApi(store);
   expect(favouriteData.products).toEqual([]);

@@ -2,7 +2,9 @@ import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Modal} from 'react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {advanceTime} from '@/testing/waiting';
 
 import {buildBundle, buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
 
@@ -58,12 +60,19 @@ it('disables swiping after a pinch zooms in', async () => {
   expect(isSwipeEnabled()).toBe(false);
 });
 
+it('disables swiping after a double tap zooms in', async () => {
+  await openViewer();
+
+  await fireGesture('photo-double-tap');
+
+  expect(isSwipeEnabled()).toBe(false);
+});
+
 it('enables swiping after a double tap zooms out', async () => {
   await openViewer();
   await fireGesture('photo-double-tap');
-  expect(isSwipeEnabled()).toBe(false);
 
-  await act(() => jest.advanceTimersByTimeAsync(500));
+  await advanceTime(500);
   await fireGesture('photo-double-tap');
 
   expect(isSwipeEnabled()).toBe(true);

@@ -2,17 +2,14 @@ import {screen} from '@testing-library/react-native';
 import {Keyboard, KeyboardAvoidingView, Modal, ScrollView} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {pressButton} from '@/testing/interactions';
 import {getKeyboardPadding, showKeyboard} from '@/testing/keyboard';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderApp} from '@/testing/renderApp';
 import {renderSearch, typeSearchText} from '@/testing/shopActions';
+import {openSpaceSheet} from '@/testing/spaceActions';
 
 const KEYBOARD_HEIGHT = 300;
 const BOTTOM_INSET = 34;
-
-async function openSpaceSheet() {
-  await renderApp({tab: 'AccountTab', route: {name: 'Spaces'}});
-  await pressButton('Add a space');
-}
 
 beforeEach(() => {
   jest.mocked(useSafeAreaInsets).mockReturnValue({top: 0, right: 0, bottom: BOTTOM_INSET, left: 0});

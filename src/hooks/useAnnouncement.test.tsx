@@ -4,7 +4,8 @@ import {AccessibilityInfo} from 'react-native';
 import {QuantityStepper} from '@/components/QuantityStepper';
 import {TextField} from '@/components/TextField';
 import {showToast} from '@/features/toast/toastSlice';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {useChangeAnnouncement} from './useAnnouncement';
 

@@ -3,7 +3,8 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {http, HttpResponse} from 'msw';
 
 import {endSession} from '@/features/session/sessionSlice';
-import {renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {renderApp} from '@/testing/renderApp';
+import {advanceTime, waitForIdleApi} from '@/testing/waiting';
 
 import {buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
 import {buildErrorResponse, getRouteUrl} from '../../dev/inMemoryApi/responses';
@@ -20,8 +21,6 @@ async function emitNetInfoState(isConnected: boolean) {
   const listener = jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0];
   await act(async () => listener?.({isConnected} as NetInfoState));
 }
-
-const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 async function renderOffline() {
   disconnectNetwork();
@@ -41,7 +40,7 @@ it('shows the banner when NetInfo reports no connection', async () => {
   expect(screen.getByText(BANNER_TEXT)).toBeVisible();
 });
 
-it('ends a NetInfo blip through /health, and refetches', async () => {
+it('recovers through /health after a transient NetInfo disconnection', async () => {
   await renderApp();
   await screen.findByText('Rattan Mirror');
   catalogData.products = [buildProduct({name: 'Ribbed Vase'})];

@@ -2,8 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 
 import {endSession} from '@/features/session/sessionSlice';
 import type {Notification} from '@/services/generatedApi';
-import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {completeSignIn} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 import {sendSocketMessage} from '@/testing/sockets';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
 import {buildDesignRequest, designRequestData} from '../../dev/inMemoryApi/designRequests';

@@ -2,9 +2,12 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {setOffline} from '@/features/connectivity/connectivitySlice';
 import {endSession} from '@/features/session/sessionSlice';
+import {renderAccount, renderOrders} from '@/testing/accountActions';
 import {returnToForeground} from '@/testing/appState';
-import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 import {closeSocket, findOpenSocket, sendSocketMessage} from '@/testing/sockets';
+import {advanceTime, waitForIdleApi} from '@/testing/waiting';
 
 import {accountData, SESSION_TOKEN} from '../../dev/inMemoryApi/account';
 import {buildDesignRequest, designRequestData} from '../../dev/inMemoryApi/designRequests';
@@ -12,7 +15,6 @@ import {notificationData} from '../../dev/inMemoryApi/notifications';
 import {buildOrder, orderData} from '../../dev/inMemoryApi/orders';
 import {disconnectNetwork, refuseNextRequest} from '../../dev/inMemoryApi/server';
 
-const renderAccount = () => renderApp({tab: 'AccountTab', isSignedIn: true});
 const getSocketStates = () =>
   notificationData.sockets.map(({isOpen}) => (isOpen ? 'open' : 'closed'));
 
@@ -42,7 +44,7 @@ describe('the socket', () => {
     const {store} = await renderAccount();
     await waitForIdleApi(store);
 
-    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    await advanceTime(15_000);
 
     await waitFor(() => expect(getSocketStates()).toEqual(['closed', 'open']));
   });
@@ -79,7 +81,7 @@ describe('the socket', () => {
     await findOpenSocket();
 
     await act(async () => store.dispatch(endSession()));
-    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    await advanceTime(60_000);
 
     expect(getSocketStates()).toEqual(['closed']);
   });
@@ -116,8 +118,6 @@ describe('the push token', () => {
 
 describe('orders', () => {
   const order = buildOrder({status: 'submitted'});
-  const renderOrders = () =>
-    renderApp({tab: 'AccountTab', route: {name: 'Orders'}, isSignedIn: true});
 
   beforeEach(() => {
     orderData.orders = [order];

@@ -1,7 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {submitReview} from '@/testing/checkoutActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {buildProduct, catalogData, SHOWROOM} from '../../dev/inMemoryApi/catalog';
 
@@ -19,8 +21,7 @@ it('goes from the confirmation to the cart, not to the submitted review', async 
   await renderApp({tab: 'CartTab', isSignedIn: true, cart, showroomId: SHOWROOM.id});
   await screen.findByText(SHOWROOM.name);
   await pressButton('Checkout');
-  fireEvent.press(await screen.findByRole('checkbox'));
-  await pressButton('Submit order');
+  await submitReview();
   await screen.findByText('Pay at collection');
 
   await pressBackButton();

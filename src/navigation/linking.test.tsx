@@ -1,10 +1,12 @@
-import {act, fireEvent, render, screen, waitFor} from '@testing-library/react-native';
+import {act, render, screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
 import {App} from '@/App';
 import {startSession} from '@/features/session/sessionSlice';
-import {createStore} from '@/store';
-import {pressButton} from '@/testing/renderApp';
+import {completeSignIn} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
+import {startStore} from '@/testing/startStore';
+import {advanceTime} from '@/testing/waiting';
 
 import {SESSION_TOKEN} from '../../dev/inMemoryApi/account';
 import {buildBundle, buildProduct, catalogData} from '../../dev/inMemoryApi/catalog';
@@ -34,14 +36,13 @@ const LINKS = [
 /** Runs the timers that the tab navigator starts when it mounts or changes tab. */
 async function finishTransition() {
   await act(async () => {});
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
 }
 
 async function launchApp(initialUrl: string | null | Promise<string>, {isSignedIn = true} = {}) {
   jest.mocked(Linking.getInitialURL).mockReturnValue(Promise.resolve(initialUrl));
   const deviceServices = createStandInServices();
-  const {store, persistor} = createStore(deviceServices);
-  await waitFor(() => expect(persistor.getState().bootstrapped).toBe(true));
+  const {store, persistor} = await startStore(deviceServices);
   if (isSignedIn) {
     store.dispatch(startSession({token: SESSION_TOKEN}));
   }
@@ -103,9 +104,7 @@ it('shows an order after a guest signs in', async () => {
   await launchApp(`dzifa://orders/${ORDER.id}`, {isSignedIn: false});
 
   await pressButton('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('Mobile number'), '024 412 3456');
-  await pressButton('Send code');
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123456');
+  await completeSignIn();
 
   expect(await screen.findByText(ORDER.number)).toBeVisible();
 });

@@ -1,7 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {requestSignInCode} from '@/testing/accountActions';
+import {renderApp} from '@/testing/renderApp';
+import {waitForIdleApi} from '@/testing/waiting';
 
 it.each([
   ['SignIn', /^Mobile number/, {inputMode: 'tel', autoComplete: 'tel', enterKeyHint: 'send'}],
@@ -16,9 +18,7 @@ it.each([
 
 it('requests SMS autofill for the sign-in code', async () => {
   await renderApp({route: {name: 'SignIn'}});
-  fireEvent.changeText(await screen.findByLabelText('Mobile number'), '024 412 3456');
-
-  await pressButton('Send code');
+  await requestSignInCode();
 
   expect((await screen.findByLabelText('6-digit code')).props).toMatchObject({
     inputMode: 'numeric',

@@ -7,13 +7,14 @@ import {ordersApi} from '@/services/ordersApi';
 import type {AppStore} from '@/store';
 import {startStore} from '@/testing/startStore';
 
-import {buildProduct, SEED_TIMESTAMP} from '../../../dev/inMemoryApi/catalog';
+import {buildProduct} from '../../../dev/inMemoryApi/catalog';
 import {
   buildOrder,
   buildOrderLine,
   changeOrderStatus,
   orderData,
 } from '../../../dev/inMemoryApi/orders';
+import {SEED_TIMESTAMP} from '../../../dev/inMemoryApi/seededData';
 import {selectOrderList, selectStoredOrder, selectStoredOrders} from './ordersSlice';
 
 const {getOrder, listOrderPages} = ordersApi.endpoints;

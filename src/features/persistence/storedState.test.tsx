@@ -8,7 +8,7 @@ import {createStore} from '@/store';
 import {renderApp} from '@/testing/renderApp';
 import {startStore} from '@/testing/startStore';
 
-import {suspendNextRequest} from '../../../dev/inMemoryApi/server';
+import {suspendRequests} from '../../../dev/inMemoryApi/server';
 import {createStandInServices} from '../../../dev/standInServices';
 
 type SliceState = Record<string, unknown>;
@@ -126,7 +126,7 @@ it('loads the cart at the launch after a failed read', async () => {
 describe('Shop', () => {
   it('shows the stored products before any response', async () => {
     for (const path of ['/categories', '/bundles', '/products']) {
-      suspendNextRequest('get', path);
+      suspendRequests('get', path);
     }
 
     await renderApp();

@@ -10,11 +10,7 @@ import {startStore} from '@/testing/startStore';
 import {SESSION_TOKEN} from '../../../dev/inMemoryApi/account';
 import {buildProduct} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, orderData} from '../../../dev/inMemoryApi/orders';
-import {
-  recordRequests,
-  refuseNextRequest,
-  suspendNextRequest,
-} from '../../../dev/inMemoryApi/server';
+import {recordRequests, refuseNextRequest, suspendRequests} from '../../../dev/inMemoryApi/server';
 import {endSession, selectIsSignedIn, startSession} from './sessionSlice';
 
 const {cancelOrder, getProfile, listOrderPages} = ordersApi.endpoints;
@@ -56,8 +52,8 @@ it('erases the customer from memory and storage when the session ends', async ()
 });
 
 it('discards the responses that were in flight when the session ended', async () => {
-  const resumeQuery = suspendNextRequest('get', '/orders');
-  const resumeMutation = suspendNextRequest('post', '/orders/:id/cancel');
+  const resumeQuery = suspendRequests('get', '/orders');
+  const resumeMutation = suspendRequests('post', '/orders/:id/cancel');
   const requests = recordRequests('post', '/orders/:id/cancel');
   const results = sendCustomerRequests();
   await waitFor(() => expect(requests).toHaveLength(1));
@@ -96,7 +92,7 @@ it('gives the 401 to the caller of a mutation', async () => {
 
 it('keeps a new session after a late 401 for the previous token', async () => {
   refuseNextRequest('get', '/profile', 401, 'unauthorized');
-  const resumeRequest = suspendNextRequest('get', '/profile');
+  const resumeRequest = suspendRequests('get', '/profile');
   const requests = recordRequests('get', '/profile');
   const result = store.dispatch(getProfile.initiate());
   await waitFor(() => expect(requests).toHaveLength(1));

@@ -2,8 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
-import {holdRequests} from '@/testing/holdRequests';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderAccount} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 import {API_URL} from '@/utils/apiUrl';
 
 import {accountData, SESSION_TOKEN} from '../../../dev/inMemoryApi/account';
@@ -12,9 +13,8 @@ import {
   disconnectNetwork,
   recordRequests,
   refuseNextRequest,
+  suspendRequests,
 } from '../../../dev/inMemoryApi/server';
-
-const renderAccount = () => renderApp({tab: 'AccountTab', isSignedIn: true});
 
 async function signOut() {
   await pressButton('Sign out');
@@ -74,7 +74,7 @@ describe('Sign out', () => {
 
   it.each([
     ['offline', disconnectNetwork],
-    ['when the server does not answer', () => holdRequests('/auth/sign-out')],
+    ['when the server does not answer', () => suspendRequests('post', '/auth/sign-out')],
   ])('works %s', async (_case, breakConnection) => {
     breakConnection();
     const {store} = await renderAccount();

@@ -1,19 +1,21 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {holdRequests} from '@/testing/holdRequests';
-import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {renderAccount} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
 import {closeSocket} from '@/testing/sockets';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {
   disconnectNetwork,
   dropNextRequest,
   refuseNextRequest,
+  suspendRequests,
 } from '../../../dev/inMemoryApi/server';
 
 const getDeleteButton = () => screen.getByRole('button', {name: 'Delete my account'});
 
 async function typeConfirmation(text: string) {
-  const app = await renderApp({tab: 'AccountTab', isSignedIn: true});
+  const app = await renderAccount();
   await pressButton('Delete account');
   fireEvent.changeText(await screen.findByLabelText('Type DELETE to confirm'), text);
   return app;
@@ -31,22 +33,30 @@ it.each(['DELETE ', 'Delete'])('is enabled for the text "%s"', async text => {
   expect(getDeleteButton()).toBeEnabled();
 });
 
-it('signs out and opens Shop', async () => {
-  const {store} = await typeConfirmation('DELETE');
+it('opens Shop after the deletion', async () => {
+  await typeConfirmation('DELETE');
 
   await pressButton('Delete my account');
 
   expect(await screen.findByText('Shop by category')).toBeVisible();
+});
+
+it('signs out after the deletion', async () => {
+  const {store} = await typeConfirmation('DELETE');
+
+  await pressButton('Delete my account');
+  await screen.findByText('Shop by category');
+
   expect(store.getState().session.token).toBeNull();
 });
 
 it('confirms the deletion when the socket closes before the response', async () => {
-  const {releaseRequests} = holdRequests('/account');
+  const resumeRequests = suspendRequests('delete', '/account');
   await typeConfirmation('DELETE');
   fireEvent.press(getDeleteButton());
 
   await closeSocket(4401);
-  releaseRequests();
+  resumeRequests();
 
   expect(await screen.findByText('Your account has been deleted')).toBeVisible();
 });

@@ -1,12 +1,13 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderAccount} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
 
 import {accountData} from '../../../dev/inMemoryApi/account';
 import {refuseNextRequest} from '../../../dev/inMemoryApi/server';
 
 async function typeName(name: string) {
-  await renderApp({tab: 'AccountTab', isSignedIn: true});
+  await renderAccount();
   await pressButton('Edit profile');
   fireEvent.changeText(await screen.findByLabelText('Your name'), name);
 }

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderAccount} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
 import {sendSocketMessage} from '@/testing/sockets';
 
 import {buildProduct} from '../../../dev/inMemoryApi/catalog';
@@ -11,7 +12,7 @@ const vase = buildProduct({name: 'Clay Vase', price_pesewas: 20000});
 
 beforeEach(async () => {
   favouriteData.products = [vase];
-  await renderApp({tab: 'AccountTab', isSignedIn: true});
+  await renderAccount();
   await pressButton('Favourites');
   await screen.findByText('GHS 200.00');
 });

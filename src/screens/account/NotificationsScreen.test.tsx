@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderAccount} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
 import {sendSocketMessage} from '@/testing/sockets';
 
 import {buildNotification, notificationData} from '../../../dev/inMemoryApi/notifications';
@@ -10,20 +11,29 @@ const order = buildOrder();
 const notification = buildNotification({body: 'Collect it at Osu.', subject_id: order.id});
 
 async function openNotifications() {
-  await renderApp({tab: 'AccountTab', isSignedIn: true});
+  await renderAccount();
   await pressButton('Notifications');
 }
 
-it('opens the subject of a notification above the list', async () => {
-  orderData.orders = [order];
-  notificationData.notifications = [notification];
-  await openNotifications();
+describe('a tapped notification', () => {
+  beforeEach(async () => {
+    orderData.orders = [order];
+    notificationData.notifications = [notification];
+    await openNotifications();
+    await pressButton(/Collect it at Osu/);
+  });
 
-  await pressButton(/Collect it at Osu/);
+  it('opens its subject', async () => {
+    expect(await screen.findByText(order.number)).toBeVisible();
+  });
 
-  expect(await screen.findByText(order.number)).toBeVisible();
-  await pressButton('Back');
-  expect(await screen.findByText('Collect it at Osu.')).toBeVisible();
+  it('leaves the list under its subject', async () => {
+    await screen.findByText(order.number);
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Collect it at Osu.')).toBeVisible();
+  });
 });
 
 it('adds a push to the open list', async () => {

@@ -1,19 +1,16 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {enterSignInCode, requestSignInCode} from '@/testing/accountActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {recordRequests, refuseNextRequest} from '../../../dev/inMemoryApi/server';
 
-async function submitPhone(phoneText = '024 412 3456') {
+async function submitPhone(phoneText?: string) {
   const app = await renderApp({tab: 'AccountTab', route: {name: 'Orders'}});
   await pressButton('Sign in');
-  fireEvent.changeText(await screen.findByLabelText('Mobile number'), phoneText);
-  await pressButton('Send code');
+  await requestSignInCode(phoneText);
   return app;
-}
-
-async function enterCode(text: string) {
-  fireEvent.changeText(await screen.findByLabelText('6-digit code'), text);
 }
 
 it('normalises the number as typed', async () => {
@@ -39,7 +36,7 @@ it('shows Try again later when the SMS fails', async () => {
 it('returns to the previous screen after the code is accepted', async () => {
   await submitPhone();
 
-  await enterCode('123456');
+  await enterSignInCode('123456');
 
   expect(await screen.findByText('No orders yet')).toBeVisible();
 });
@@ -48,7 +45,7 @@ it('takes the code from a pasted SMS', async () => {
   const requests = recordRequests('post', '/auth/verify');
   await submitPhone();
 
-  await enterCode('Your Dzifa code is 123456. It expires in 10 minutes.');
+  await enterSignInCode('Your Dzifa code is 123456. It expires in 10 minutes.');
 
   await screen.findByText('No orders yet');
   expect(await requests[0]?.json()).toEqual({phone: '+233244123456', code: '123456'});
@@ -61,7 +58,7 @@ it.each([
   refuseNextRequest('post', '/auth/verify', status, code);
   await submitPhone();
 
-  await enterCode('123456');
+  await enterSignInCode('123456');
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
 });

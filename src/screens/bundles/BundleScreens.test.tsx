@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {selectCartLines} from '@/features/cart/cartSlice';
 import type {Product} from '@/services/generatedApi';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {buildBundle, buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
 
@@ -29,12 +30,19 @@ it('lists room type, item count and total', async () => {
   expect(screen.getByText('GHS 1,250.00')).toBeVisible();
 });
 
-it('adds the available items and names the skipped one', async () => {
-  const {store} = await openBundle([chair, soldOutHanging]);
+it('names a skipped item', async () => {
+  await openBundle([chair, soldOutHanging]);
 
   await pressButton('Add bundle to cart');
 
   expect(screen.getByText('Skipped Wall Hanging: out of stock.')).toBeVisible();
+});
+
+it('adds only the available items', async () => {
+  const {store} = await openBundle([chair, soldOutHanging]);
+
+  await pressButton('Add bundle to cart');
+
   expect(selectCartLines(store.getState())).toMatchObject([{product_id: chair.id}]);
 });
 

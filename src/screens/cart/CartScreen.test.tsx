@@ -1,6 +1,7 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {buildProduct, catalogData, SHOWROOM} from '../../../dev/inMemoryApi/catalog';
 import {disconnectNetwork} from '../../../dev/inMemoryApi/server';

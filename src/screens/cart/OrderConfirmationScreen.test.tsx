@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {renderApp} from '@/testing/renderApp';
 import {closeSocket} from '@/testing/sockets';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {accountData} from '../../../dev/inMemoryApi/account';
 import {buildOrder, orderData} from '../../../dev/inMemoryApi/orders';

@@ -1,46 +1,31 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {http, HttpResponse} from 'msw';
 
 import {selectCartLines} from '@/features/cart/cartSlice';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {confirmDetails, renderReview, submitReview} from '@/testing/checkoutActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
-import {buildProduct, catalogData, SHOWROOM} from '../../../dev/inMemoryApi/catalog';
+import {buildProduct} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, buildOrderLine, orderData} from '../../../dev/inMemoryApi/orders';
-import {getRouteUrl} from '../../../dev/inMemoryApi/responses';
 import {
-  apiServer,
   dropNextRequest,
   recordRequests,
   refuseNextRequest,
+  stubResponse,
 } from '../../../dev/inMemoryApi/server';
 
 const candle = buildProduct({name: 'Shea Candle', price_pesewas: 15000});
 const vase = buildProduct({name: 'Ribbed Vase', price_pesewas: 8000});
-
-function renderReview() {
-  catalogData.products = [candle, vase];
-  return renderApp({
-    route: {name: 'ReviewOrder'},
-    isSignedIn: true,
-    cart: [
-      {product: candle, qty: 2},
-      {product: vase, qty: 1},
-    ],
-    showroomId: SHOWROOM.id,
-  });
-}
-
-async function confirmAndSubmit() {
-  await screen.findByText(SHOWROOM.name);
-  fireEvent.press(screen.getByRole('checkbox'));
-  await pressButton('Submit order');
-}
+const cart = [
+  {product: candle, qty: 2},
+  {product: vase, qty: 1},
+];
 
 const getKeys = (requests: Request[]) =>
   requests.map(({headers}) => headers.get('Idempotency-Key'));
 
 it('sends nothing while the checkbox is unticked', async () => {
-  await renderReview();
+  await renderReview(cart);
 
   await pressButton('Submit order');
 
@@ -49,18 +34,17 @@ it('sends nothing while the checkbox is unticked', async () => {
 });
 
 it('shows the order number and Pay at collection', async () => {
-  await renderReview();
+  await renderReview(cart);
 
-  await confirmAndSubmit();
+  await submitReview();
 
   expect(await screen.findByText('DZ-270108-0001')).toBeVisible();
   expect(screen.getByText('Pay at collection')).toBeVisible();
 });
 
 it('sends one request for a double tap', async () => {
-  await renderReview();
-  await screen.findByText(SHOWROOM.name);
-  fireEvent.press(screen.getByRole('checkbox'));
+  await renderReview(cart);
+  await confirmDetails();
   const submitButton = await screen.findByRole('button', {name: 'Submit order', disabled: false});
 
   fireEvent.press(submitButton);
@@ -74,8 +58,8 @@ it('submits the new total after price_changed', async () => {
   refuseNextRequest('post', '/orders', 409, 'price_changed', {
     prices: [{product_id: candle.id, price_pesewas: 16000}],
   });
-  await renderReview();
-  await confirmAndSubmit();
+  await renderReview(cart);
+  await submitReview();
   await screen.findByText('Price changed from GHS 150.00 to GHS 160.00');
 
   await pressButton('Submit order');
@@ -91,8 +75,8 @@ it('submits the available units after insufficient_stock', async () => {
       {product_id: vase.id, stock_qty: 0},
     ],
   });
-  await renderReview();
-  await confirmAndSubmit();
+  await renderReview(cart);
+  await submitReview();
   await screen.findByText('Only 1 left. You asked for 2.');
 
   await pressButton('Submit order');
@@ -103,9 +87,9 @@ it('submits the available units after insufficient_stock', async () => {
 
 it('explains too_many_submitted_orders', async () => {
   refuseNextRequest('post', '/orders', 409, 'too_many_submitted_orders');
-  await renderReview();
+  await renderReview(cart);
 
-  await confirmAndSubmit();
+  await submitReview();
 
   expect(await screen.findByText(/several orders waiting for us to confirm/)).toBeVisible();
 });
@@ -113,13 +97,13 @@ it('explains too_many_submitted_orders', async () => {
 it('reuses the idempotency key after a lost response and a restart', async () => {
   dropNextRequest('post', '/orders');
   const requests = recordRequests('post', '/orders');
-  const {closeApp} = await renderReview();
-  await confirmAndSubmit();
+  const {closeApp} = await renderReview(cart);
+  await submitReview();
   await screen.findByText(/couldn’t confirm your order/);
   await closeApp();
 
   await renderApp({route: {name: 'ReviewOrder'}});
-  await confirmAndSubmit();
+  await submitReview();
 
   await screen.findByText('Pay at collection');
   const [firstKey, secondKey] = getKeys(requests);
@@ -129,8 +113,8 @@ it('reuses the idempotency key after a lost response and a restart', async () =>
 it('uses a new idempotency key after a refusal', async () => {
   refuseNextRequest('post', '/orders', 409, 'too_many_submitted_orders');
   const requests = recordRequests('post', '/orders');
-  await renderReview();
-  await confirmAndSubmit();
+  await renderReview(cart);
+  await submitReview();
   await screen.findByText(/several orders waiting/);
 
   await pressButton('Submit order');
@@ -142,10 +126,10 @@ it('uses a new idempotency key after a refusal', async () => {
 it('removes only the lines of the confirmed order from the cart', async () => {
   const earlierOrder = buildOrder({lines: [buildOrderLine(candle, 2)]});
   orderData.orders = [earlierOrder];
-  apiServer.use(http.post(getRouteUrl('/orders'), () => HttpResponse.json(earlierOrder)));
-  const {store} = await renderReview();
+  stubResponse('post', '/orders', earlierOrder);
+  const {store} = await renderReview(cart);
 
-  await confirmAndSubmit();
+  await submitReview();
 
   await screen.findByText('Pay at collection');
   expect(selectCartLines(store.getState())).toMatchObject([{product_id: vase.id}]);
@@ -153,9 +137,9 @@ it('removes only the lines of the confirmed order from the cart', async () => {
 
 it('asks for sign-in after a 401', async () => {
   refuseNextRequest('post', '/orders', 401, 'unauthorized');
-  await renderReview();
+  await renderReview(cart);
 
-  await confirmAndSubmit();
+  await submitReview();
 
   expect(await screen.findByText('Sign in to continue')).toBeVisible();
 });

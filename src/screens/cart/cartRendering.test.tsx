@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
 import * as QuantityStepperModule from '@/components/QuantityStepper';
-import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
 

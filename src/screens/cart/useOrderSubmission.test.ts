@@ -4,39 +4,28 @@ import {http, HttpResponse} from 'msw';
 import {selectCartLines} from '@/features/cart/cartSlice';
 import {endSession} from '@/features/session/sessionSlice';
 import type {OrderStatus} from '@/services/generatedApi';
-import {completeSignIn, pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {completeSignIn} from '@/testing/accountActions';
+import {confirmDetails, renderReview, submitReview} from '@/testing/checkoutActions';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {waitForIdleApi} from '@/testing/waiting';
 
-import {buildProduct, catalogData, SHOWROOM} from '../../../dev/inMemoryApi/catalog';
+import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, buildOrderLine, orderData} from '../../../dev/inMemoryApi/orders';
 import {getRouteUrl} from '../../../dev/inMemoryApi/responses';
 import {
   apiServer,
   dropNextRequest,
   refuseNextRequest,
-  suspendNextRequest,
+  suspendRequests,
 } from '../../../dev/inMemoryApi/server';
 
 const sofa = buildProduct({name: 'Linen Sofa', stock_qty: 1});
+const cart = [{product: sofa, qty: 1}];
 
-function renderReview() {
-  catalogData.products = [sofa];
-  return renderApp({
-    route: {name: 'ReviewOrder'},
-    isSignedIn: true,
-    cart: [{product: sofa, qty: 1}],
-    showroomId: SHOWROOM.id,
-  });
-}
-
-async function confirmDetails() {
-  await screen.findByText(SHOWROOM.name);
-  await act(async () => fireEvent.press(screen.getByRole('checkbox')));
-}
-
-async function submitReview() {
-  const app = await renderReview();
-  await confirmDetails();
-  await pressButton('Submit order');
+async function submitCart() {
+  const app = await renderReview(cart);
+  await submitReview();
   return app;
 }
 
@@ -49,7 +38,7 @@ function replayNextOrder(status: OrderStatus) {
 describe('after a lost response for the last unit', () => {
   async function loseResponse() {
     dropNextRequest('post', '/orders');
-    const app = await submitReview();
+    const app = await submitCart();
     await screen.findByText(/couldn’t confirm your order/);
     await waitForIdleApi(app.store);
     catalogData.products = [{...sofa, stock_qty: 0}];
@@ -59,8 +48,7 @@ describe('after a lost response for the last unit', () => {
   async function retryAfterRestart() {
     const {store} = await renderApp({route: {name: 'ReviewOrder'}});
     await waitForIdleApi(store);
-    await confirmDetails();
-    await pressButton('Submit order');
+    await submitReview();
   }
 
   it('allows a retry although stock_qty is 0', async () => {
@@ -99,7 +87,7 @@ it.each(['cancelled', 'collected'] as const)(
   async status => {
     replayNextOrder(status);
 
-    await submitReview();
+    await submitCart();
 
     expect(await screen.findByText('DZ-270108-0002')).toBeVisible();
   },
@@ -109,7 +97,7 @@ it('keeps the cart when the order that follows a closed replay is refused', asyn
   refuseNextRequest('post', '/orders', 409, 'too_many_submitted_orders');
   replayNextOrder('cancelled');
 
-  const {store} = await submitReview();
+  const {store} = await submitCart();
 
   await screen.findByText(/several orders waiting/);
   expect(selectCartLines(store.getState())).toMatchObject([{product_id: sofa.id, qty: 1}]);
@@ -117,7 +105,7 @@ it('keeps the cart when the order that follows a closed replay is refused', asyn
 
 it('warns when the replayed order lacks the latest changes', async () => {
   replayNextOrder('submitted');
-  await renderReview();
+  await renderReview(cart);
   await confirmDetails();
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Please wrap it.');
 
@@ -129,15 +117,15 @@ it('warns when the replayed order lacks the latest changes', async () => {
 it('shows no warning when the replayed order matches the cart', async () => {
   replayNextOrder('submitted');
 
-  await submitReview();
+  await submitCart();
 
   await screen.findByText('Pay at collection');
   expect(screen.queryByText('Your earlier order did reach us')).not.toBeOnTheScreen();
 });
 
 it('stays busy after a double tap', async () => {
-  suspendNextRequest('post', '/orders');
-  await renderReview();
+  suspendRequests('post', '/orders');
+  await renderReview(cart);
   await confirmDetails();
   const submitButton = await screen.findByRole('button', {name: 'Submit order', disabled: false});
 
@@ -151,7 +139,7 @@ it('stays busy after a double tap', async () => {
 
 it('shows no signed-out notice after the sign-in that follows a 401', async () => {
   refuseNextRequest('post', '/orders', 401, 'unauthorized');
-  await submitReview();
+  await submitCart();
 
   await pressButton('Sign in');
   await completeSignIn();

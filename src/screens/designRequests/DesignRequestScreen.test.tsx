@@ -1,18 +1,18 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {http, HttpResponse} from 'msw';
 
 import {endSession} from '@/features/session/sessionSlice';
-import {pressButton, renderApp} from '@/testing/renderApp';
-import {fillFields, selectChip} from '@/testing/shopActions';
+import {completeSignIn} from '@/testing/accountActions';
+import {fillFields, pressButton, selectChip} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {advanceTime} from '@/testing/waiting';
 
 import {buildDesignRequest, designRequestData} from '../../../dev/inMemoryApi/designRequests';
-import {getRouteUrl} from '../../../dev/inMemoryApi/responses';
 import {
-  apiServer,
   disconnectNetwork,
   dropNextRequest,
   recordRequests,
   refuseNextRequest,
+  stubResponse,
 } from '../../../dev/inMemoryApi/server';
 
 async function renderForm({isSignedIn = true} = {}) {
@@ -25,8 +25,7 @@ async function renderForm({isSignedIn = true} = {}) {
 async function fillForm() {
   await selectChip('Bedroom');
   await selectChip('African contemporary');
-  await fillFields({'Room size': ' 3 × 4 m '});
-  await fillFields({'Budget in GHS': 'GH₵1,500.50'});
+  await fillFields({'Room size': ' 3 × 4 m ', 'Budget in GHS': 'GH₵1,500.50'});
 }
 
 async function sendForm() {
@@ -37,7 +36,7 @@ async function sendForm() {
 async function findSentRequest() {
   const withdrawButton = await screen.findByRole('button', {name: 'Withdraw request'});
   // The tab navigator sets state on a timer after a switch.
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
   return withdrawButton;
 }
 
@@ -113,9 +112,7 @@ describe('sending', () => {
     await renderForm({isSignedIn: false});
     await sendForm();
 
-    await fillFields({'Mobile number': '024 412 3456'});
-    await pressButton('Send code');
-    await fillFields({'6-digit code': '123456'});
+    await completeSignIn();
 
     await findSentRequest();
     expect(designRequestData.requests).toMatchObject([{budget_pesewas: 150050}]);
@@ -151,9 +148,7 @@ describe('sending', () => {
 
   it('keeps the form open when the server replays a request with other values', async () => {
     const earlierRequest = buildDesignRequest({budget_pesewas: 90000});
-    apiServer.use(
-      http.post(getRouteUrl('/design-requests'), () => HttpResponse.json(earlierRequest)),
-    );
+    stubResponse('post', '/design-requests', earlierRequest);
     await renderForm();
 
     await sendForm();

@@ -1,10 +1,11 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {selectCartLines} from '@/features/cart/cartSlice';
-import {baseApi} from '@/services/baseApi';
 import type {DesignRequest} from '@/services/generatedApi';
 import type {AppStore} from '@/store';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {buildProduct} from '../../../dev/inMemoryApi/catalog';
 import {
@@ -23,11 +24,7 @@ function renderRequest(fields: Partial<DesignRequest> = {}) {
 async function withdrawRequest(store: AppStore) {
   await pressButton('Withdraw request');
   await pressButton('Withdraw');
-  await act(async () => {
-    await Promise.all(store.dispatch(baseApi.util.getRunningMutationsThunk()));
-    await Promise.all(store.dispatch(baseApi.util.getRunningQueriesThunk()));
-    await jest.advanceTimersByTimeAsync(100);
-  });
+  await waitForIdleApi(store);
 }
 
 it('shows the status, what was asked and the reply', async () => {
@@ -113,12 +110,19 @@ describe('designer picks', () => {
     expect(await screen.findByText(expectedText)).toBeVisible();
   });
 
-  it('adds the available picks and names the skipped one', async () => {
-    const {store} = await renderRequest({status: 'answered', items: [chairs, soldOutHanging]});
+  it('names a skipped pick', async () => {
+    await renderRequest({status: 'answered', items: [chairs, soldOutHanging]});
 
     await pressButton('Add all to cart');
 
     expect(screen.getByText('Skipped Wall Hanging: out of stock.')).toBeVisible();
+  });
+
+  it('adds only the available picks', async () => {
+    const {store} = await renderRequest({status: 'answered', items: [chairs, soldOutHanging]});
+
+    await pressButton('Add all to cart');
+
     expect(selectCartLines(store.getState())).toMatchObject([
       {product_id: chairs.product_id, qty: 2},
     ]);

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {albumData} from '../../../dev/inMemoryApi/albums';
 import {disconnectNetwork, refuseNextRequest} from '../../../dev/inMemoryApi/server';

@@ -3,7 +3,8 @@ import {Linking, Share} from 'react-native';
 
 import {buildPassMessage} from '@/features/orders/buildPassMessage';
 import type {Order} from '@/services/generatedApi';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {SHOWROOM} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, orderData} from '../../../dev/inMemoryApi/orders';

@@ -3,7 +3,8 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {selectCartLines} from '@/features/cart/cartSlice';
 import {setOffline} from '@/features/connectivity/connectivitySlice';
 import type {Order, Product} from '@/services/generatedApi';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
 import {

@@ -1,13 +1,12 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {renderOrders} from '@/testing/accountActions';
+import {renderReview, submitReview} from '@/testing/checkoutActions';
+import {pressButton} from '@/testing/interactions';
 
-import {buildProduct, catalogData, SHOWROOM} from '../../../dev/inMemoryApi/catalog';
+import {buildProduct} from '../../../dev/inMemoryApi/catalog';
 import {buildOrder, changeOrderStatus, orderData} from '../../../dev/inMemoryApi/orders';
 import {disconnectNetwork, refuseNextRequest} from '../../../dev/inMemoryApi/server';
-
-const renderOrders = () =>
-  renderApp({tab: 'AccountTab', route: {name: 'Orders'}, isSignedIn: true});
 
 const findOrderCard = () => screen.findByRole('button', {name: /DZ-270108-0001/});
 
@@ -78,17 +77,8 @@ describe('after an offline restart', () => {
   });
 
   it('lists an order that was just placed', async () => {
-    const product = buildProduct();
-    catalogData.products = [product];
-    const {closeApp} = await renderApp({
-      route: {name: 'ReviewOrder'},
-      isSignedIn: true,
-      cart: [{product, qty: 1}],
-      showroomId: SHOWROOM.id,
-    });
-    await screen.findByText(SHOWROOM.name);
-    fireEvent.press(screen.getByRole('checkbox'));
-    await pressButton('Submit order');
+    const {closeApp} = await renderReview([{product: buildProduct(), qty: 1}]);
+    await submitReview();
     await screen.findByText('Pay at collection');
     await closeApp();
     disconnectNetwork();

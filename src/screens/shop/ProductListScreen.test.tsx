@@ -2,8 +2,8 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {http} from 'msw';
 import {RefreshControl} from 'react-native';
 
-import {pressButton} from '@/testing/renderApp';
-import {getTexts, renderProductList, selectChip} from '@/testing/shopActions';
+import {getTexts, pressButton, selectChip} from '@/testing/interactions';
+import {renderProductList} from '@/testing/shopActions';
 
 import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
 import {buildErrorResponse, getRouteUrl} from '../../../dev/inMemoryApi/responses';

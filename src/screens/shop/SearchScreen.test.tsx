@@ -3,14 +3,9 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {setOffline} from '@/features/connectivity/connectivitySlice';
 import {catalogApi} from '@/services/catalogApi';
 import type {AppStore} from '@/store';
-import {holdRequests} from '@/testing/holdRequests';
-import {
-  getTexts,
-  renderSearch,
-  selectChip,
-  stubProductPage,
-  typeSearchText,
-} from '@/testing/shopActions';
+import {getTexts, selectChip} from '@/testing/interactions';
+import {renderSearch, stubProductPage, typeSearchText} from '@/testing/shopActions';
+import {advanceTime} from '@/testing/waiting';
 
 import {buildProduct, catalogData} from '../../../dev/inMemoryApi/catalog';
 import {
@@ -18,14 +13,13 @@ import {
   disconnectNetwork,
   recordRequests,
   refuseNextRequest,
+  suspendRequests,
 } from '../../../dev/inMemoryApi/server';
 
 const CACHE_CAPTION = 'Showing only the products saved on this phone.';
 
 const rattanMirror = buildProduct({name: 'Rattan Mirror', price_pesewas: 78000});
 const fringeMirror = buildProduct({name: 'Fringe Mirror', price_pesewas: 54000, tags: ['rattan']});
-
-const advanceTime = (durationMs: number) => act(async () => jest.advanceTimersByTime(durationMs));
 
 function getSearchedTexts(store: AppStore) {
   return catalogApi.util
@@ -77,7 +71,7 @@ it('keeps the previous results, without a skeleton, while the next search loads'
   await renderSearch();
   await typeSearchText('ratt');
   await screen.findByText('Rattan Mirror');
-  holdRequests('/products');
+  suspendRequests('get', '/products');
 
   await typeSearchText('rattan');
 
@@ -155,7 +149,7 @@ it('requests the selected sort', async () => {
 describe('after 2 s without a response', () => {
   beforeEach(async () => {
     await renderLoadedSearch();
-    holdRequests('/products');
+    suspendRequests('get', '/products');
     await typeSearchText('fringe');
     await advanceTime(300);
     await advanceTime(2000);
@@ -192,7 +186,7 @@ describe('offline', () => {
 
   it('does not wait for the request to time out', async () => {
     const {store} = await renderLoadedSearch();
-    holdRequests('/*');
+    suspendRequests('all', '/*');
     await act(async () => store.dispatch(setOffline(true)));
 
     await typeSearchText('fringe');

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {disconnectNetwork, refuseNextRequest} from '../../../dev/inMemoryApi/server';
 

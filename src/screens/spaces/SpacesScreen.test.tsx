@@ -2,8 +2,9 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {endSession} from '@/features/session/sessionSlice';
 import {selectSpaces, type Space, upsertSpace} from '@/features/spaces/spacesSlice';
-import {pressButton, renderApp} from '@/testing/renderApp';
-import {addSpace, fillFields, getTexts, HALL_CORNER} from '@/testing/shopActions';
+import {fillFields, getTexts, pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
+import {addSpace, HALL_CORNER} from '@/testing/spaceActions';
 
 async function renderSpaces(spaces: Space[] = []) {
   const app = await renderApp({tab: 'AccountTab', route: {name: 'Spaces'}});

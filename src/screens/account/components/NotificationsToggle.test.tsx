@@ -1,8 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
+import {renderAccount} from '@/testing/accountActions';
 import {returnToForeground} from '@/testing/appState';
-import {pressButton, renderApp, waitForIdleApi} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {waitForIdleApi} from '@/testing/waiting';
 
 import {accountData} from '../../../../dev/inMemoryApi/account';
 import {disconnectNetwork, refuseNextRequest} from '../../../../dev/inMemoryApi/server';
@@ -14,14 +16,14 @@ const getToggle = () => screen.getByRole('switch', {name: 'Notifications'});
 const isToggleOn = () => getToggle().props.on ?? getToggle().props.value;
 const setToggle = (isOn: boolean) => act(async () => fireEvent(getToggle(), 'valueChange', isOn));
 
-async function renderAccount() {
-  const {store, deviceServices} = await renderApp({tab: 'AccountTab', isSignedIn: true});
+async function renderToggle() {
+  const {store, deviceServices} = await renderAccount();
   await waitForIdleApi(store);
   return deviceServices;
 }
 
-async function renderAccountAndDenyPermission() {
-  const {notifications} = await renderAccount();
+async function renderDeniedToggle() {
+  const {notifications} = await renderToggle();
   await notifications.setPermission('denied');
   await pressButton('Allow notifications');
   await screen.findByText(DENIED_HELP);
@@ -29,7 +31,7 @@ async function renderAccountAndDenyPermission() {
 }
 
 it('saves the choice in the profile', async () => {
-  await renderAccount();
+  await renderToggle();
 
   await setToggle(false);
 
@@ -39,7 +41,7 @@ it('saves the choice in the profile', async () => {
 
 it('rolls back a failed save', async () => {
   refuseNextRequest('patch', '/profile', 500, 'internal_error');
-  await renderAccount();
+  await renderToggle();
 
   await setToggle(false);
 
@@ -48,7 +50,7 @@ it('rolls back a failed save', async () => {
 });
 
 it('is disabled with a reason while offline', async () => {
-  await renderAccount();
+  await renderToggle();
   disconnectNetwork();
 
   await returnToForeground();
@@ -61,7 +63,7 @@ it('is disabled with a reason while offline', async () => {
 
 it('asks for permission when it is switched on', async () => {
   accountData.profile.notify = false;
-  const {notifications} = await renderAccount();
+  const {notifications} = await renderToggle();
 
   await setToggle(true);
 
@@ -69,7 +71,7 @@ it('asks for permission when it is switched on', async () => {
 });
 
 it('links to the phone settings when permission is denied', async () => {
-  const openSettings = jest.spyOn(await renderAccountAndDenyPermission(), 'openSettings');
+  const openSettings = jest.spyOn(await renderDeniedToggle(), 'openSettings');
 
   await pressButton('Open phone settings');
 
@@ -77,7 +79,7 @@ it('links to the phone settings when permission is denied', async () => {
 });
 
 it('reads the permission again on return to the foreground', async () => {
-  const notifications = await renderAccountAndDenyPermission();
+  const notifications = await renderDeniedToggle();
   await notifications.setPermission('granted');
 
   await returnToForeground();

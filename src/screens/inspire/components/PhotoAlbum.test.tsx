@@ -2,7 +2,8 @@ import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
 import type {Album} from '@/services/generatedApi';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {albumData, buildPhoto, buildPhotoAlbum} from '../../../../dev/inMemoryApi/albums';
 import {buildProduct, catalogData} from '../../../../dev/inMemoryApi/catalog';

@@ -3,7 +3,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 import {setOffline} from '@/features/connectivity/connectivitySlice';
 import type {Album} from '@/services/generatedApi';
 import {returnToForeground} from '@/testing/appState';
-import {pressButton, renderApp} from '@/testing/renderApp';
+import {pressButton} from '@/testing/interactions';
+import {renderApp} from '@/testing/renderApp';
 
 import {albumData, buildVideoAlbum} from '../../../../dev/inMemoryApi/albums';
 import {catalogData} from '../../../../dev/inMemoryApi/catalog';

@@ -1,17 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {upsertSpace} from '@/features/spaces/spacesSlice';
-import {pressButton} from '@/testing/renderApp';
-import {
-  addSpace,
-  fillFields,
-  getTexts,
-  HALL_CORNER,
-  renderProductList,
-  renderSearch,
-  selectChip,
-  typeSearchText,
-} from '@/testing/shopActions';
+import {fillFields, getTexts, pressButton, selectChip} from '@/testing/interactions';
+import {renderProductList, renderSearch, typeSearchText} from '@/testing/shopActions';
+import {addSpace, HALL_CORNER} from '@/testing/spaceActions';
 
 import {buildProduct, catalogData} from '../../../../dev/inMemoryApi/catalog';
 

@@ -5,8 +5,8 @@ import {
   selectRecentSearches,
 } from '@/features/recentSearches/recentSearchesSlice';
 import {endSession} from '@/features/session/sessionSlice';
-import {pressButton} from '@/testing/renderApp';
-import {getTexts, renderSearch, typeSearchText} from '@/testing/shopActions';
+import {getTexts, pressButton} from '@/testing/interactions';
+import {renderSearch, typeSearchText} from '@/testing/shopActions';
 
 /** Opens Search with `searchTexts` saved, oldest first. */
 async function renderRecentSearches(searchTexts: string[]) {

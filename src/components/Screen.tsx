@@ -23,7 +23,7 @@ export function Screen({header, children}: Props) {
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={-paddingBottom}
-      className="flex-1">
+      className="flex-1 bg-canvas">
       <ScreenHeader>{header}</ScreenHeader>
       <OfflineBanner />
       <View className="flex-1" style={{paddingBottom}}>

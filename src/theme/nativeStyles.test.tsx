@@ -2,12 +2,13 @@ import {execFileSync} from 'node:child_process';
 
 import {act, render, screen} from '@testing-library/react-native';
 import {colorScheme} from 'nativewind';
-import {Platform, processColor, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, Platform, processColor, StyleSheet, View} from 'react-native';
 // NativeWind's compiler and runtime.
 import {cssToReactNativeRuntime} from 'react-native-css-interop/css-to-rn';
 import {injectData, setupAllComponents} from 'react-native-css-interop/test';
 
 import {listClassNames} from '@/testing/listClassNames';
+import {renderApp} from '@/testing/renderApp';
 
 import {darkPalette, lightPalette} from './palettes';
 import {TINT_CLASSES} from './tones';
@@ -54,6 +55,18 @@ it('uses no class that sets a variable, an animation or a container', () => {
   );
 
   expect(remountingRules).toEqual([]);
+});
+
+it('changes the background of an open Screen on a palette switch', async () => {
+  act(() => colorScheme.set('light'));
+  await renderApp({tab: 'CartTab'});
+
+  await act(async () => colorScheme.set('dark'));
+
+  const avoidingView = screen.UNSAFE_getByType(KeyboardAvoidingView);
+  const hostView = avoidingView.find(node => typeof node.type === 'string');
+  const {backgroundColor} = StyleSheet.flatten(hostView.props.style);
+  expect(processColor(backgroundColor)).toBe(processColor(darkPalette.canvas));
 });
 
 describe.each([

@@ -27,7 +27,10 @@ async def list_products(
 
 
 class ProductListRoute(APIRoute):
-    """Validates the query in one call, where FastAPI inspects every field on each request."""
+    """Validates the query in one call, where FastAPI inspects every field on each request.
+
+    FastAPI reads the signature of list_products only for OpenAPI, and runs no dependency for it.
+    """
 
     def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
         async def handle_request(request: Request) -> Response:

@@ -1,3 +1,4 @@
+from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
@@ -131,3 +132,13 @@ async def test_listed_product_equals_stored_product(client, create_product, imag
 
     page = schemas.ProductPage.model_validate_json(response.content, strict=True)
     assert page.items == [schemas.Product.model_validate(product)]
+
+
+@pytest.mark.parametrize("microsecond", [0, 1, 120_000, 123_456])
+async def test_listed_product_equals_its_detail(client, create_product, microsecond):
+    product = await create_product(created_at=datetime(2026, 1, 8, 14, 5, 0, microsecond, UTC))
+
+    page = (await client.get("/products")).json()
+    detail = (await client.get(f"/products/{product.id}")).json()
+
+    assert page["items"][0] | {"bundles": []} == detail

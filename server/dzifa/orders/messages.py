@@ -25,7 +25,7 @@ TEMPLATES_BY_KIND = {
     ),
     NotificationKind.ORDER_READY: (
         "Ready for collection",
-        "Order {number} is ready for collection. Please collect it by {collect_by} at {showroom}.",
+        "Order {number} is ready for collection. Please collect it {deadline} at {showroom}.",
     ),
     NotificationKind.ORDER_COLLECTED: (
         "Order collected",
@@ -37,9 +37,16 @@ TEMPLATES_BY_KIND = {
     ),
     NotificationKind.COLLECTION_REMINDER: (
         "Your order is waiting",
-        "Order {number} is still waiting for you. Please collect it by {collect_by} at {showroom}.",
+        "Order {number} is still waiting for you. Please collect it {deadline} at {showroom}.",
     ),
 }
+
+
+def format_deadline(order: Order) -> str:
+    """After an outage, a reminder can be created when `collect_by` has already passed."""
+    if order.collect_by is None or order.is_overdue:
+        return "as soon as you can"
+    return f"by {format_day(order.collect_by)}"
 
 
 def build_content(
@@ -49,7 +56,7 @@ def build_content(
     body = body_template.format(
         number=order.number,
         showroom=order.showroom.name,
-        collect_by=format_day(order.collect_by) if order.collect_by else None,
+        deadline=format_deadline(order),
     )
     return notifications.NotificationContent(
         kind=kind,

@@ -61,6 +61,19 @@ async def test_reminder_is_sent_by_sms(
     assert "is still waiting for you" in senders.sms.last_message_by_recipient[CUSTOMER_PHONE]
 
 
+@pytest.mark.parametrize(
+    ("day", "expected_deadline"), [(15, "by Thu 15 Jan"), (16, "as soon as you can")]
+)
+async def test_reminder_names_no_past_date(
+    database, ready_order, list_notifications, time_machine, day, expected_deadline
+):
+    time_machine.move_to(datetime(2026, 1, day, 12, tzinfo=UTC))
+
+    await enqueue_due_reminders(database)
+
+    assert f"Please collect it {expected_deadline} at" in (await list_notifications())[0]["body"]
+
+
 async def test_collected_order_gets_no_reminder(
     database, ready_order, post_order_status, count_reminders, time_machine
 ):

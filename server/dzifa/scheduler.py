@@ -5,7 +5,7 @@ import logging
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
-from datetime import UTC
+from datetime import UTC, datetime, timedelta
 from functools import partial
 
 import structlog
@@ -24,12 +24,17 @@ from dzifa.senders.interfaces import Senders
 
 logger = structlog.get_logger()
 
+# Products may have changed in SQL while no server was running.
+VOCABULARY_INITIAL_DELAY_SECONDS = 5
+
 
 @dataclass(frozen=True)
 class Job:
     name: str
     interval_seconds: int
     operation: Callable[[], Awaitable[None]]
+    # The time from start-up to the first run. None means interval_seconds.
+    initial_delay_seconds: float | None = None
 
 
 async def run_with_session(
@@ -48,7 +53,12 @@ def build_jobs(database: Database, dispatchers: list[OutboxDispatcher]) -> list[
         *outbox_jobs,
         Job("favourite_alerts", 2, partial(run_with_session, database, create_favourite_alerts)),
         Job("collection_reminders", 60, partial(enqueue_due_reminders, database)),
-        Job("vocabulary", 300, partial(run_with_session, database, refresh_search_vocabulary)),
+        Job(
+            "vocabulary",
+            300,
+            partial(run_with_session, database, refresh_search_vocabulary),
+            initial_delay_seconds=VOCABULARY_INITIAL_DELAY_SECONDS,
+        ),
         Job("cleanup", 900, partial(run_with_session, database, delete_expired_rows)),
     ]
 
@@ -72,7 +82,14 @@ async def run_scheduler(database: Database, senders: Senders) -> AsyncIterator[N
     scheduler = AsyncIOScheduler(timezone=UTC, job_defaults={"misfire_grace_time": None})
     dispatchers = [OutboxDispatcher(database, senders, channel) for channel in Channel]
     for job in build_jobs(database, dispatchers):
-        scheduler.add_job(run_job, "interval", args=[job], seconds=job.interval_seconds)
+        initial_delay = timedelta(seconds=job.initial_delay_seconds or job.interval_seconds)
+        scheduler.add_job(
+            run_job,
+            "interval",
+            args=[job],
+            seconds=job.interval_seconds,
+            next_run_time=datetime.now(UTC) + initial_delay,
+        )
     scheduler.start()
     try:
         yield

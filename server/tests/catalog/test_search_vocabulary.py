@@ -2,6 +2,9 @@ import asyncio
 
 import pytest
 
+from benchmarks.timing import wait_until
+from dzifa import scheduler
+
 
 @pytest.fixture
 def get_product_count(execute_sql):
@@ -41,5 +44,17 @@ async def test_concurrent_refreshes_succeed(create_product, refresh_vocabulary, 
     await create_product(name="Teak Stool")
 
     await asyncio.gather(*(refresh_vocabulary() for _ in range(8)))
+
+    assert await get_product_count("teak") == 1
+
+
+async def test_scheduler_refreshes_soon_after_startup(
+    database, senders, create_product, get_product_count, monkeypatch
+):
+    monkeypatch.setattr(scheduler, "VOCABULARY_INITIAL_DELAY_SECONDS", 0.01)
+    await create_product(name="Teak Stool")
+
+    async with scheduler.run_scheduler(database, senders):
+        await wait_until(lambda: get_product_count("teak"))
 
     assert await get_product_count("teak") == 1

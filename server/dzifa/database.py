@@ -79,7 +79,7 @@ class Database:
             "hide_parameters": True,
         }
         self.write_engine = create_async_engine(self.url, **options)
-        self.read_engine = create_async_engine(
+        self.autocommit_engine = create_async_engine(
             self.url, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True, **options
         )
 
@@ -90,10 +90,10 @@ class Database:
             yield session
             await session.commit()
 
-    def open_read_session(self) -> AsyncSession:
-        """Return an autocommit session, which saves the BEGIN and ROLLBACK round trips."""
-        return AsyncSession(self.read_engine, expire_on_commit=False)
+    def open_autocommit_session(self) -> AsyncSession:
+        """Return a session for reads and one-statement writes. It sends no BEGIN or ROLLBACK."""
+        return AsyncSession(self.autocommit_engine, expire_on_commit=False)
 
     async def aclose(self) -> None:
         await self.write_engine.dispose()
-        await self.read_engine.dispose()
+        await self.autocommit_engine.dispose()

@@ -1,5 +1,6 @@
 """Errors that services raise, and the JSON bodies that describe them."""
 
+from enum import StrEnum
 from typing import ClassVar, Literal
 
 from pydantic import BaseModel
@@ -22,6 +23,11 @@ class FieldError(BaseModel):
 class InvalidInputBody(ErrorBody):
     code: Literal["invalid_input"]
     fields: list[FieldError]
+
+
+class InvalidTransitionBody(ErrorBody):
+    code: Literal["invalid_transition"]
+    current_status: str
 
 
 class RateLimitedBody(ErrorBody):
@@ -56,6 +62,17 @@ class NotFoundError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class InvalidTransitionError(ConflictError):
+    def __init__(self, current_status: StrEnum, requested_status: StrEnum) -> None:
+        super().__init__(
+            InvalidTransitionBody(
+                code="invalid_transition",
+                message=f"status cannot change from {current_status} to {requested_status}.",
+                current_status=current_status,
+            )
+        )
 
 
 class InvalidInputError(ApiError):

@@ -42,7 +42,7 @@ class Listener:
     """Shares one LISTEN connection among all the subscribers in a process."""
 
     def __init__(self, database: Database) -> None:
-        _, options = database.read_engine.dialect.create_connect_args(database.url)
+        _, options = database.autocommit_engine.dialect.create_connect_args(database.url)
         self.connection_options = {**KEEPALIVE_OPTIONS, **options, "autocommit": True}
         self.subscriptions_by_topic: dict[str, set[Subscription]] = {}
         self.is_listening = False

@@ -1,4 +1,4 @@
-"""Validation against the API's schemas for input from forms and spreadsheets."""
+"""Validation of input that FastAPI does not parse, and helpers for field validators."""
 
 from collections.abc import Callable, Hashable, Iterable
 from functools import cache

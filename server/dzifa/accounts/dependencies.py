@@ -11,7 +11,7 @@ async def authenticate_customer(
     database: AppDatabase, settings: AppSettings, token: BearerToken
 ) -> CustomerSession:
     # A session of its own returns the connection to the pool before the route runs.
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         return await authenticate_token(session, settings, token=token)
 
 

@@ -21,7 +21,7 @@ async def list_categories(session: ReadSession) -> Sequence[Category]:
 async def list_products(
     query: Annotated[schemas.ProductQuery, Query()], database: AppDatabase
 ) -> Response:
-    async with database.read_engine.connect() as connection:
+    async with database.autocommit_engine.connect() as connection:
         page = await product_search.find_products(connection, query=query)
     return Response(page.dump_json(), media_type="application/json")
 

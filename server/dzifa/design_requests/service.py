@@ -45,7 +45,9 @@ async def submit_request(
 ) -> DesignRequest:
     """Create a request, or return the request made with `idempotency_key`."""
     profile = await lock_profile(session, profile_id=profile_id)
-    if idempotency_key and (request := await find_by_key(session, profile_id, idempotency_key)):
+    if idempotency_key and (
+        request := await find_request_by_key(session, profile_id, idempotency_key)
+    ):
         return request
 
     await check_sent_count(session, profile_id)
@@ -58,7 +60,7 @@ async def submit_request(
     return request
 
 
-async def find_by_key(
+async def find_request_by_key(
     session: AsyncSession, profile_id: str, idempotency_key: str
 ) -> DesignRequest | None:
     return await session.scalar(

@@ -6,9 +6,9 @@ from fastapi import APIRouter, Depends, Query
 from dzifa.design_requests import schemas, staff_service
 from dzifa.design_requests.errors import DesignRequestClosedBody
 from dzifa.design_requests.models import DesignRequest
+from dzifa.errors import InvalidTransitionBody
 from dzifa.pagination import Page
 from dzifa.staff.dependencies import authenticate_staff
-from dzifa.transition_errors import InvalidTransitionBody
 from dzifa.web.dependencies import ReadSession, WriteSession
 
 router = APIRouter(

@@ -13,9 +13,8 @@ from dzifa.design_requests import messages, schemas
 from dzifa.design_requests.errors import DesignRequestClosedError
 from dzifa.design_requests.models import DesignRequest, DesignRequestItem, DesignRequestStatus
 from dzifa.design_requests.service import select_requests
-from dzifa.errors import InvalidInputError, NotFoundError
+from dzifa.errors import InvalidInputError, InvalidTransitionError, NotFoundError
 from dzifa.pagination import TIMESTAMP_CURSOR, Keyset, Page, fetch_page
-from dzifa.transition_errors import InvalidTransitionError
 
 OLDEST_FIRST = Keyset((DesignRequest.created_at, DesignRequest.id), TIMESTAMP_CURSOR)
 

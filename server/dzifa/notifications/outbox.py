@@ -137,7 +137,7 @@ class OutboxDispatcher:
             while len(self.tasks) >= MAX_CONCURRENT_SENDS:
                 await asyncio.wait(self.tasks, return_when=asyncio.FIRST_COMPLETED)
             limit = MAX_CONCURRENT_SENDS - len(self.tasks)
-            async with self.database.open_read_session() as session:
+            async with self.database.open_autocommit_session() as session:
                 messages = await claim_due_messages(session, channel=self.channel, limit=limit)
             for message in messages:
                 task = asyncio.create_task(self.deliver_message(message))
@@ -149,7 +149,7 @@ class OutboxDispatcher:
     async def deliver_message(self, message: OutboxMessage) -> None:
         failure_cause = await attempt_send(self.senders, message)
         try:
-            async with self.database.open_read_session() as session:
+            async with self.database.open_autocommit_session() as session:
                 if failure_cause is None:
                     await record_success(session, message=message)
                 else:

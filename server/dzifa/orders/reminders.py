@@ -32,7 +32,7 @@ async def enqueue_due_reminders(database: Database) -> None:
         Order.collect_by <= (datetime.now(UTC) + REMINDER_LEAD_TIME).date(),
         Order.reminded_at.is_(None),
     )
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         order_ids = (await session.scalars(statement)).all()
     for order_id in order_ids:
         async with database.open_write_session() as session:

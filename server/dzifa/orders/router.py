@@ -4,11 +4,11 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from dzifa.accounts.dependencies import CurrentCustomer
+from dzifa.errors import InvalidTransitionBody
 from dzifa.orders import checkout, schemas, service, transitions
 from dzifa.orders.errors import CheckoutConflictBody, OrderClosedBody
 from dzifa.orders.models import Order
 from dzifa.pagination import Page, PageQuery
-from dzifa.transition_errors import InvalidTransitionBody
 from dzifa.web.dependencies import AppSettings, IdempotencyKey, ReadSession, WriteSession
 
 router = APIRouter(prefix="/orders", tags=["orders"])

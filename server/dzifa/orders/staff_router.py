@@ -4,11 +4,11 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends, Query
 
+from dzifa.errors import InvalidTransitionBody
 from dzifa.orders import staff_schemas, staff_service, transitions
 from dzifa.orders.models import Order
 from dzifa.pagination import Page
 from dzifa.staff.dependencies import CurrentStaff, authenticate_staff
-from dzifa.transition_errors import InvalidTransitionBody
 from dzifa.web.dependencies import AppSettings, ReadSession, WriteSession
 
 router = APIRouter(

@@ -11,7 +11,7 @@ from dzifa.web.dependencies import AppDatabase, AppSettings, BearerToken
 async def authenticate_staff(
     database: AppDatabase, settings: AppSettings, token: BearerToken
 ) -> StaffMember:
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         return await authenticate_token(session, settings, token=token)
 
 

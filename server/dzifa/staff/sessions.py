@@ -41,7 +41,7 @@ async def serialize_password_checks() -> AsyncIterator[None]:
         password_check_lock.release()
 
 
-async def find_by_credentials(
+async def find_member_by_credentials(
     session: AsyncSession, *, email: str, password: str
 ) -> StaffMember | None:
     member = await service.find_staff_member(session, email=email)
@@ -57,7 +57,7 @@ async def sign_in(session: AsyncSession, settings: Settings, *, email: str, pass
     identifier = service.get_lockout_identifier(email)
     async with serialize_password_checks():
         await lockouts.begin_attempt(session, identifier=identifier)
-        member = await find_by_credentials(session, email=email, password=password)
+        member = await find_member_by_credentials(session, email=email, password=password)
     if member is None:
         await lockouts.commit_failure(session, identifier=identifier)
         raise InvalidCredentialsError

@@ -37,12 +37,12 @@ ClientIp = Annotated[str | None, Depends(get_client_ip)]
 
 
 async def open_read_connection(database: AppDatabase) -> AsyncIterator[AsyncConnection]:
-    async with database.read_engine.connect() as connection:
+    async with database.autocommit_engine.connect() as connection:
         yield connection
 
 
 async def open_read_session(database: AppDatabase) -> AsyncIterator[AsyncSession]:
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         yield session
 
 

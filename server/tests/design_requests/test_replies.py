@@ -144,7 +144,7 @@ async def test_customer_token_is_refused(customer_client):
 
 
 async def test_requests_are_counted_by_status(database, design_request):
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         counts = await count_requests(session)
 
     assert counts == {"sent": 1, "in_review": 0, "answered": 0, "closed": 0}

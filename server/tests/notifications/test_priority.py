@@ -12,7 +12,7 @@ async def test_order_push_is_claimed_before_earlier_favourite_alert(
     await run_with_session(database, create_favourite_alerts)
     await advance_order(order, "confirmed")
 
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         [first_message] = await claim_due_messages(session, channel=Channel.PUSH, limit=1)
         [second_message] = await claim_due_messages(session, channel=Channel.PUSH, limit=1)
 

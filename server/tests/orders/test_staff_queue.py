@@ -113,7 +113,7 @@ async def test_open_orders_are_counted_per_showroom(
     await advance_order(first_order, "ready_for_collection")
     time_machine.move_to(datetime(2026, 1, 16, tzinfo=UTC))
 
-    async with database.open_read_session() as session:
+    async with database.open_autocommit_session() as session:
         counts = await count_open_orders(session, showroom_id=showroom.id)
 
     assert counts == OpenOrderCounts(

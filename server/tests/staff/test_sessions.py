@@ -21,7 +21,7 @@ def post_credentials(client):
 @pytest.fixture
 def authenticate_token(database, settings):
     async def authenticate(token):
-        async with database.open_read_session() as session:
+        async with database.open_autocommit_session() as session:
             return await sessions.authenticate_token(session, settings, token=token)
 
     return authenticate

@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dzifa.database import Base, Timestamp, UuidKey
+from dzifa.models import Base, Timestamp, UuidKey
 
 
 class Profile(Base):

@@ -4,11 +4,12 @@ from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from math import ceil
 
-from sqlalchemy import ColumnElement, func, select, true
+from sqlalchemy import ColumnElement, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.accounts.models import SignInCode
 from dzifa.config import Settings
+from dzifa.database import acquire_advisory_lock
 from dzifa.errors import RateLimitedError
 
 HOUR = timedelta(hours=1)
@@ -39,7 +40,7 @@ async def enforce_send_limits(
     session: AsyncSession, settings: Settings, *, phone: str, client_ip: str | None
 ) -> None:
     """Raise RateLimitedError if any limit is reached. Blocks other sends until the commit."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("sign_in_codes"))))
+    await acquire_advisory_lock(session, name="sign_in_codes")
     has_phone = SignInCode.phone == phone
     limits = [
         SendLimit(has_phone, 1, timedelta(seconds=settings.code_resend_seconds)),

@@ -2,11 +2,12 @@
 
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, select, update
+from sqlalchemy import Select, bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.accounts.models import CustomerSession, Profile
 from dzifa.accounts.schemas import ProfileChanges
+from dzifa.database import acquire_advisory_lock
 from dzifa.errors import UnauthorizedError
 
 LOCK_PROFILE_STATEMENT = (
@@ -47,7 +48,7 @@ async def lock_owner_profile(session: AsyncSession, *, owner_id: Select[Any]) ->
 
 async def release_push_token(session: AsyncSession, *, push_token: str, claimant_id: str) -> None:
     """Detach `push_token` from its profile, and block other claims to it until the commit."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(f"push:{push_token}"))))
+    await acquire_advisory_lock(session, name=f"push:{push_token}")
     # Lock both profiles in id order, because two customers can swap phones at the same time.
     await session.execute(
         select(Profile.id)

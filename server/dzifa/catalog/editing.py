@@ -3,12 +3,13 @@
 from collections.abc import Mapping
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.catalog.models import Product
-from dzifa.database import Base
+from dzifa.database import acquire_advisory_lock
 from dzifa.errors import InvalidInputError
+from dzifa.models import Base
 
 
 async def lock_catalog(session: AsyncSession) -> None:
@@ -16,7 +17,7 @@ async def lock_catalog(session: AsyncSession) -> None:
 
     Take it before any row lock. Reads, orders and stock adjustments do not take it.
     """
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("catalog"))))
+    await acquire_advisory_lock(session, name="catalog")
 
 
 def assign_fields(entity: Base, values: Mapping[str, object]) -> None:

@@ -8,8 +8,8 @@ from typing import Any
 from pydantic import BaseModel
 from sqlalchemy import ColumnElement, DateTime, Select, Text, cast, func, literal_column, select
 
-from dzifa.database import Base
 from dzifa.media.urls import STORED_IMAGE_URL_PATTERN, THUMBNAIL_URL_TEMPLATE
+from dzifa.models import Base
 
 RowSelect = Select[*tuple[Any, ...]]
 

@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
@@ -10,19 +11,27 @@ from sqlalchemy import (
     Index,
     Numeric,
     Text,
+    func,
     text,
 )
 from sqlalchemy.dialects.postgresql import TSVECTOR
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column, relationship
 
-from dzifa.database import ActiveFlag, Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
 from dzifa.media.urls import get_thumbnail_url
+from dzifa.models import (
+    GIN_OPTIONS,
+    ActiveFlag,
+    Base,
+    PesewasColumn,
+    Timestamp,
+    UuidKey,
+    create_enum_type,
+    create_trigram_index,
+)
 from dzifa.schemas import MAX_PRICE_PESEWAS
 
 Centimetres = Annotated[float, mapped_column(Numeric(7, 2, asdecimal=False))]
 
-# Every lookup in a GIN index scans its whole pending list, whose default limit is 4,096 kB.
-GIN_OPTIONS = {"gin_pending_list_limit": 64}
 # The columns after id let PostgreSQL apply a list's filters without reading the table.
 FILTER_COLUMNS = ("active", "width_cm", "depth_cm", "height_cm")
 PRICE_INDEX_COLUMNS = ("price_pesewas", "id", *FILTER_COLUMNS)
@@ -62,6 +71,7 @@ class Product(Base):
         Index("ix_products_category_by_price", "category_id", *PRICE_INDEX_COLUMNS),
         Index("ix_products_category_by_date", "category_id", *DATE_INDEX_COLUMNS),
         Index(None, "search_vector", postgresql_using="gin", postgresql_with=GIN_OPTIONS),
+        create_trigram_index("sku", name="ix_products_sku_trigrams"),
     )
     __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
@@ -107,43 +117,52 @@ class Product(Base):
         return self.stock_qty if self.active else 0
 
 
+# SKUs that differ only in case or in surrounding spaces identify one product.
+NORMALIZED_SKU = func.lower(func.btrim(Product.sku))
+Index("uq_products_normalized_sku", NORMALIZED_SKU, unique=True)
+
+
 class SearchWord(Base):
     """A word of the active products. `refresh_search_vocabulary` maintains the table."""
 
     __tablename__ = "search_words"
-    __table_args__ = (
-        Index(
-            None,
-            "word",
-            postgresql_using="gin",
-            postgresql_ops={"word": "gin_trgm_ops"},
-            postgresql_with=GIN_OPTIONS,
-        ),
-    )
+    __table_args__ = (create_trigram_index("word"),)
 
     # The C collation lets a prefix search use the primary key.
     word: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     product_count: Mapped[int]
 
 
-class BundleItem(Base):
-    __tablename__ = "bundle_items"
-    __table_args__ = (CheckConstraint("qty > 0", name="qty_positive"),)
+class ProductItemMixin:
+    """A product and its quantity in an ordered list, at the product's current price."""
 
-    bundle_id: Mapped[UUID] = mapped_column(
-        ForeignKey("bundles.id", ondelete="CASCADE"), primary_key=True
-    )
     product_id: Mapped[UUID] = mapped_column(
         ForeignKey("products.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     qty: Mapped[int] = mapped_column(server_default="1")
     position: Mapped[int] = mapped_column(server_default="0")
 
-    product: Mapped[Product] = relationship(lazy="raise")
+    @declared_attr
+    def product(self) -> Mapped[Product]:
+        return relationship(lazy="raise")
 
     @property
     def line_total_pesewas(self) -> int:
         return self.product.price_pesewas * self.qty
+
+
+def sum_available_items(items: Iterable[ProductItemMixin]) -> int:
+    """Return the sum of the line totals of the items that can be ordered."""
+    return sum(item.line_total_pesewas for item in items if item.product.available_qty)
+
+
+class BundleItem(ProductItemMixin, Base):
+    __tablename__ = "bundle_items"
+    __table_args__ = (CheckConstraint("qty > 0", name="qty_positive"),)
+
+    bundle_id: Mapped[UUID] = mapped_column(
+        ForeignKey("bundles.id", ondelete="CASCADE"), primary_key=True
+    )
 
 
 class Bundle(Base):
@@ -173,8 +192,7 @@ class Bundle(Base):
 
     @property
     def total_pesewas(self) -> int:
-        """The sum of the line totals of the items that can be ordered."""
-        return sum(item.line_total_pesewas for item in self.items if item.product.available_qty)
+        return sum_available_items(self.items)
 
 
 class Showroom(Base):

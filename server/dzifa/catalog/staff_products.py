@@ -2,33 +2,22 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Index, func, or_, select
+from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.catalog import search
 from dzifa.catalog.categories import check_category_active
 from dzifa.catalog.editing import assign_fields, lock_catalog
-from dzifa.catalog.models import GIN_OPTIONS, Category, Product
+from dzifa.catalog.models import NORMALIZED_SKU, Category, Product
 from dzifa.catalog.product_lists import KEYSETS_BY_SORT
 from dzifa.catalog.schemas import ProductSort
 from dzifa.catalog.service import lock_products
 from dzifa.catalog.staff_schemas import ProductChanges, ProductInput, StaffProductQuery
-from dzifa.database import TRIGRAM_LENGTH
 from dzifa.errors import InvalidInputError, NotFoundError
+from dzifa.models import TRIGRAM_LENGTH
 from dzifa.pagination import Page, fetch_page, fetch_search_page
 
 NEWEST_FIRST = KEYSETS_BY_SORT[ProductSort.NEWEST]
-
-# SKUs that differ only in case or in surrounding spaces identify one product.
-NORMALIZED_SKU = func.lower(func.btrim(Product.sku))
-Index("uq_products_normalized_sku", NORMALIZED_SKU, unique=True)
-Index(
-    "ix_products_sku_trigrams",
-    Product.sku,
-    postgresql_using="gin",
-    postgresql_ops={"sku": "gin_trgm_ops"},
-    postgresql_with=GIN_OPTIONS,
-)
 
 
 def build_search_condition(search_text: str) -> ColumnElement[bool]:

@@ -1,7 +1,9 @@
 """The words of the active products, from which search corrects spelling."""
 
-from sqlalchemy import func, select, text
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
+
+from dzifa.database import acquire_advisory_lock
 
 REFRESH_STATEMENT = text("""
     WITH product_words AS (
@@ -32,5 +34,5 @@ async def refresh_search_vocabulary(session: AsyncSession) -> None:
     after the transaction has taken its other locks.
     """
     await session.flush()
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext("search_words"))))
+    await acquire_advisory_lock(session, name="search_words")
     await session.execute(REFRESH_STATEMENT)

@@ -5,8 +5,8 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dzifa.accounts.models import Profile
-from dzifa.catalog.models import Product
-from dzifa.database import Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
+from dzifa.catalog.models import ProductItemMixin, sum_available_items
+from dzifa.models import Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
 
 # GHS 100 to GHS 1,000,000.
 MIN_BUDGET_PESEWAS = 10_000
@@ -32,7 +32,7 @@ class DesignRequestStatus(StrEnum):
     CLOSED = "closed"
 
 
-class DesignRequestItem(Base):
+class DesignRequestItem(ProductItemMixin, Base):
     """A product that the designer picked."""
 
     __tablename__ = "design_request_items"
@@ -41,17 +41,6 @@ class DesignRequestItem(Base):
     design_request_id: Mapped[UUID] = mapped_column(
         ForeignKey("design_requests.id", ondelete="CASCADE"), primary_key=True
     )
-    product_id: Mapped[UUID] = mapped_column(
-        ForeignKey("products.id", ondelete="CASCADE"), primary_key=True, index=True
-    )
-    qty: Mapped[int] = mapped_column(server_default="1")
-    position: Mapped[int] = mapped_column(server_default="0")
-
-    product: Mapped[Product] = relationship(lazy="raise")
-
-    @property
-    def line_total_pesewas(self) -> int:
-        return self.product.price_pesewas * self.qty
 
 
 class DesignRequest(Base):
@@ -90,5 +79,4 @@ class DesignRequest(Base):
 
     @property
     def total_pesewas(self) -> int:
-        """The sum of the line totals of the items that can be ordered."""
-        return sum(item.line_total_pesewas for item in self.items if item.product.available_qty)
+        return sum_available_items(self.items)

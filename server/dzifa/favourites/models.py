@@ -3,7 +3,7 @@ from uuid import UUID
 from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dzifa.database import Base, PesewasColumn, Timestamp
+from dzifa.models import Base, PesewasColumn, Timestamp
 
 
 class Favourite(Base):

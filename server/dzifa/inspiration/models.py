@@ -6,7 +6,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dzifa.catalog.models import Product
-from dzifa.database import ActiveFlag, Base, Timestamp, UuidKey, create_enum_type
+from dzifa.models import ActiveFlag, Base, Timestamp, UuidKey, create_enum_type
 
 
 class AlbumKind(StrEnum):

@@ -8,8 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dzifa.catalog.categories import list_all_categories
 from dzifa.catalog.editing import lock_catalog
-from dzifa.catalog.models import Product
-from dzifa.catalog.staff_products import NORMALIZED_SKU
+from dzifa.catalog.models import NORMALIZED_SKU, Product
 from dzifa.inventory.columns import Column
 from dzifa.inventory.csv_reader import read_csv
 from dzifa.inventory.import_plan import CatalogSnapshot, plan_import

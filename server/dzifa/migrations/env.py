@@ -4,8 +4,8 @@ from alembic import context
 from sqlalchemy import func, select
 
 import dzifa.api  # noqa: F401  (importing the routers registers every model)
-from dzifa.database import Base
 from dzifa.migrations.runner import open_connection
+from dzifa.models import Base
 
 database_url = context.config.attributes.get("database_url") or os.environ["DATABASE_URL"]
 

@@ -7,7 +7,7 @@ from sqlalchemy import ForeignKey, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dzifa.database import Base, Timestamp, UuidKey, create_enum_type
+from dzifa.models import Base, Timestamp, UuidKey, create_enum_type
 
 
 class NotificationKind(StrEnum):

@@ -7,7 +7,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from dzifa.accounts.models import Profile
 from dzifa.accounts.phone import SEPARATOR_PATTERN, normalize_phone
-from dzifa.database import TRIGRAM_LENGTH
+from dzifa.models import TRIGRAM_LENGTH
 from dzifa.orders.models import Order
 
 NUMBER_PATTERN = re.compile(r"#?(?:DZ)?([0-9]{6})([0-9]{4,})", re.IGNORECASE)

@@ -14,8 +14,15 @@ from sqlalchemy import (
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from dzifa.accounts.models import Profile
-from dzifa.catalog.models import GIN_OPTIONS, Product, Showroom
-from dzifa.database import Base, PesewasColumn, Timestamp, UuidKey, create_enum_type
+from dzifa.catalog.models import Product, Showroom
+from dzifa.models import (
+    Base,
+    PesewasColumn,
+    Timestamp,
+    UuidKey,
+    create_enum_type,
+    create_trigram_index,
+)
 from dzifa.staff.models import StaffMember
 
 
@@ -82,13 +89,7 @@ class Order(Base):
         Index(None, "status", "created_at", "id"),
         Index(None, "showroom_id", "status", "created_at", "id"),
         Index("ix_orders_last_digits", text('"right"(number, 4)')),
-        Index(
-            None,
-            "collector_name",
-            postgresql_using="gin",
-            postgresql_ops={"collector_name": "gin_trgm_ops"},
-            postgresql_with=GIN_OPTIONS,
-        ),
+        create_trigram_index("collector_name"),
     )
 
     id: Mapped[UuidKey]

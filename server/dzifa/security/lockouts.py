@@ -3,9 +3,10 @@
 from datetime import UTC, datetime, timedelta
 from math import ceil
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dzifa.database import acquire_advisory_lock
 from dzifa.errors import RateLimitedError
 from dzifa.security.models import SignInFailure
 
@@ -23,7 +24,7 @@ async def find_recent_failure(session: AsyncSession, *, identifier: str) -> Sign
 
 async def lock_identifier(session: AsyncSession, *, identifier: str) -> None:
     """Block other sign-in attempts for `identifier` until the commit."""
-    await session.execute(select(func.pg_advisory_xact_lock(func.hashtext(identifier))))
+    await acquire_advisory_lock(session, name=identifier)
 
 
 async def begin_attempt(session: AsyncSession, *, identifier: str) -> None:

@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dzifa.database import Base
+from dzifa.models import Base
 
 
 class SignInFailure(Base):

@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from dzifa.database import ActiveFlag, Base, Timestamp, UuidKey, create_enum_type
+from dzifa.models import ActiveFlag, Base, Timestamp, UuidKey, create_enum_type
 
 
 class StaffRole(StrEnum):

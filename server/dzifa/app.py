@@ -12,7 +12,6 @@ from dzifa.config import Settings, load_settings
 from dzifa.console.router import router as console_router
 from dzifa.database import Database
 from dzifa.logs import configure_logging
-from dzifa.media.static_files import ImmutableStaticFiles
 from dzifa.media.urls import MEDIA_URL_PREFIX
 from dzifa.pages.routing import configure_pages
 from dzifa.public_pages.account_deletion import router as account_deletion_page_router
@@ -26,8 +25,11 @@ from dzifa.senders.sms import HttpSmsSender
 from dzifa.upload_limits import MAX_BODY_BYTES_BY_PATH
 from dzifa.web.body_limit import BodyLimitMiddleware
 from dzifa.web.etag import ETagMiddleware
+from dzifa.web.static_files import CacheControlStaticFiles
 
 GC_ALLOCATION_THRESHOLD = 10_000
+# A media file is named by its content hash, so it never changes.
+MEDIA_CACHE_CONTROL = "public, max-age=31536000, immutable"
 
 
 def create_app(settings: Settings, senders: Senders) -> FastAPI:
@@ -51,7 +53,8 @@ def create_app(settings: Settings, senders: Senders) -> FastAPI:
     app.state.listener = listener
 
     settings.media_root.mkdir(parents=True, exist_ok=True)
-    app.mount(MEDIA_URL_PREFIX, ImmutableStaticFiles(directory=settings.media_root))
+    media_files = CacheControlStaticFiles(settings.media_root, cache_control=MEDIA_CACHE_CONTROL)
+    app.mount(MEDIA_URL_PREFIX, media_files)
 
     configure_pages(app)
     for page_router in (console_router, privacy_page_router, account_deletion_page_router):

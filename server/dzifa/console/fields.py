@@ -40,11 +40,11 @@ class CedisField(ParsedField):
 
 class CountField(ParsedField):
     input_mode = "numeric"
-    parse_text = staticmethod(lambda text: parse_count(text, ","))
+    parse_text = staticmethod(parse_count)
 
 
 class CentimetresField(ParsedField):
-    parse_text = staticmethod(lambda text: parse_centimetres(text, ","))
+    parse_text = staticmethod(parse_centimetres)
     format_value = staticmethod("{:.7g}".format)
 
 

@@ -68,7 +68,7 @@ class ProductQuantitiesField(ProductRowsField):
     def parse_row(self, row: dict[str, str]) -> object:
         """Text that is not a number stays text, so that the schema reports it for this row."""
         with suppress(ValueError):
-            return row | {"qty": parse_count(row["qty"].strip(), ",")}
+            return row | {"qty": parse_count(row["qty"].strip())}
         return row
 
 

@@ -29,14 +29,14 @@ VALIDATORS_BY_COLUMN: dict[Column, TypeAdapter[Any]] = {
 }
 
 
-def parse_count(text: str, thousands_separator: ThousandsSeparator) -> int:
+def parse_count(text: str, *, thousands_separator: ThousandsSeparator = ",") -> int:
     count = parse_decimal(text, thousands_separator=thousands_separator)
     if count != int(count):
         raise ValueError(f'"{text}" is not a whole number.')
     return int(count)
 
 
-def parse_centimetres(text: str, thousands_separator: ThousandsSeparator) -> float:
+def parse_centimetres(text: str, *, thousands_separator: ThousandsSeparator = ",") -> float:
     number = text.lower().removesuffix("cm").strip()
     return float(parse_decimal(number, thousands_separator=thousands_separator))
 
@@ -51,9 +51,9 @@ def convert_text(column: Column, text: str, thousands_separator: ThousandsSepara
     if column is Column.PRICE:
         return parse_cedis(text, thousands_separator=thousands_separator)
     if column is Column.ON_HAND_QTY:
-        return parse_count(text, thousands_separator)
+        return parse_count(text, thousands_separator=thousands_separator)
     if column in DIMENSION_COLUMNS:
-        return parse_centimetres(text, thousands_separator)
+        return parse_centimetres(text, thousands_separator=thousands_separator)
     if column is Column.TAGS:
         return fields.split_tags(text)
     if column is Column.ACTIVE:

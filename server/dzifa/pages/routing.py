@@ -1,15 +1,16 @@
 from collections.abc import Callable, Coroutine
+from pathlib import Path
 from typing import Any
 
 from fastapi import APIRouter, FastAPI, Request, Response
 from fastapi.routing import APIRoute
-from starlette.staticfiles import StaticFiles
-from starlette.types import Scope
 
 from dzifa.pages.errors import PageError, convert_to_page_error
 from dzifa.pages.responses import build_redirect, render_page
+from dzifa.web.static_files import CacheControlStaticFiles
 
 FORM_METHODS = ["GET", "POST"]
+STATIC_DIRECTORY = Path(__file__).parent / "static"
 
 
 class RedirectError(Exception):
@@ -37,22 +38,14 @@ class PageRoute(APIRoute):
         return handle_page_request
 
 
-class RevalidatedStaticFiles(StaticFiles):
-    """Makes browsers revalidate each file, so that an upgrade never runs with stale scripts."""
-
-    async def get_response(self, path: str, scope: Scope) -> Response:
-        response = await super().get_response(path, scope)
-        response.headers["cache-control"] = "no-cache"
-        return response
-
-
 def create_page_router(prefix: str = "") -> APIRouter:
     return APIRouter(prefix=prefix, route_class=PageRoute, include_in_schema=False)
 
 
 def configure_pages(app: FastAPI) -> None:
     """Add the static files and exception handlers that page routers need."""
-    app.mount("/static", RevalidatedStaticFiles(packages=[("dzifa.pages", "static")]))
+    # Browsers revalidate each file, so that an upgrade never runs with stale scripts.
+    app.mount("/static", CacheControlStaticFiles(STATIC_DIRECTORY, cache_control="no-cache"))
 
     @app.exception_handler(PageError)
     async def handle_page_error(request: Request, error: PageError) -> Response:

@@ -1,7 +1,7 @@
 from fastapi import Request, Response
 
 from dzifa.accounts.sessions import SESSION_LIFETIME
-from dzifa.catalog.showrooms import list_all_showrooms
+from dzifa.catalog.service import list_showrooms
 from dzifa.cleanup import OUTBOX_RETENTION
 from dzifa.pages.responses import render_page
 from dzifa.pages.routing import create_page_router
@@ -17,5 +17,5 @@ async def show_privacy_policy(request: Request, session: ReadSession) -> Respons
         "public/privacy.html",
         session_days=SESSION_LIFETIME.days,
         outbox_days=OUTBOX_RETENTION.days,
-        showrooms=[showroom for showroom in await list_all_showrooms(session) if showroom.active],
+        showrooms=await list_showrooms(session),
     )

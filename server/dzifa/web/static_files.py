@@ -1,4 +1,5 @@
 import mimetypes
+from pathlib import Path
 
 from starlette.responses import Response
 from starlette.staticfiles import StaticFiles
@@ -8,10 +9,14 @@ from starlette.types import Scope
 mimetypes.add_type("image/webp", ".webp")
 
 
-class ImmutableStaticFiles(StaticFiles):
-    """Serves files named by their content hash, which clients may cache indefinitely."""
+class CacheControlStaticFiles(StaticFiles):
+    """Serves the files in `directory` with a Cache-Control header."""
+
+    def __init__(self, directory: Path, *, cache_control: str) -> None:
+        super().__init__(directory=directory)
+        self.cache_control = cache_control
 
     async def get_response(self, path: str, scope: Scope) -> Response:
         response = await super().get_response(path, scope)
-        response.headers["cache-control"] = "public, max-age=31536000, immutable"
+        response.headers["cache-control"] = self.cache_control
         return response

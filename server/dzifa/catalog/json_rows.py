@@ -33,8 +33,8 @@ def select_json_array(statement: RowSelect) -> Select[Any]:
 
 
 def build_sql_string(constant: str) -> ColumnElement[str]:
-    """Write `constant` into the SQL. A bound parameter would be processed on every request."""
-    return literal_column(f"'{constant}'", Text)
+    """Dollar-quote `constant`. As a bound parameter it would be processed on every request."""
+    return literal_column(f"$${constant}$$", Text)
 
 
 def format_json_column(column: ColumnElement[Any]) -> ColumnElement[Any]:
@@ -51,6 +51,10 @@ def select_product_json(statement: RowSelect) -> Select[str]:
     """Derive values outside `statement`, so that only the rows within its limit compute them."""
     products = statement.subquery()
     columns = [format_json_column(column) for column in products.c]
-    image_url = func.nullif(products.c.image_urls[1], "")
-    thumbnail_url = func.regexp_replace(image_url, STORED_IMAGE_URL_PATTERN, THUMBNAIL_URL_TEMPLATE)
+    image_url = func.nullif(products.c.image_urls[1], build_sql_string(""))
+    thumbnail_url = func.regexp_replace(
+        image_url,
+        build_sql_string(STORED_IMAGE_URL_PATTERN),
+        build_sql_string(THUMBNAIL_URL_TEMPLATE),
+    )
     return select_json_objects(select(*columns, thumbnail_url.label("thumbnail_url")))

@@ -37,4 +37,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = {projects: ['android', 'ios'].map(createProject), testTimeout: 60_000};
+module.exports = {
+  projects: ['android', 'ios'].map(createProject),
+  testTimeout: 60_000,
+  // Each test file loads the whole app, so a worker's heap grows until the worker is restarted.
+  workerIdleMemoryLimit: '1GB',
+};

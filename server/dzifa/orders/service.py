@@ -1,9 +1,10 @@
 """A customer's own orders."""
 
+from collections.abc import Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload, selectinload
 
@@ -54,20 +55,23 @@ async def get_order(session: AsyncSession, *, profile_id: str, order_id: UUID) -
     return order
 
 
-async def lock_order(session: AsyncSession, *, order_id: UUID) -> Order:
-    """Lock the order's profile, unless it was deleted, and then the order."""
-    await lock_owner_profile(session, owner_id=select(Order.profile_id).where(Order.id == order_id))
-    order = await session.scalar(select_orders_for_update().where(Order.id == order_id))
+async def lock_order(
+    session: AsyncSession, *, order_id: UUID, conditions: Sequence[ColumnElement[bool]] = ()
+) -> Order:
+    """Lock the order's profile, unless it was deleted, and then the order.
+
+    Raises NotFoundError if the order does not exist or fails one of `conditions`.
+    """
+    is_requested_order = and_(Order.id == order_id, *conditions)
+    await lock_owner_profile(session, owner_id=select(Order.profile_id).where(is_requested_order))
+    order = await session.scalar(select_orders_for_update().where(is_requested_order))
     if order is None:
         raise NotFoundError("Order", order_id)
     return order
 
 
 async def lock_customer_order(session: AsyncSession, *, profile_id: str, order_id: UUID) -> Order:
-    order = await lock_order(session, order_id=order_id)
-    if order.profile_id != profile_id:
-        raise NotFoundError("Order", order_id)
-    return order
+    return await lock_order(session, order_id=order_id, conditions=[Order.profile_id == profile_id])
 
 
 async def update_order(

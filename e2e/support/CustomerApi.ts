@@ -5,6 +5,7 @@ import type {APIRequestContext} from '@playwright/test';
 import type {DesignRequest, Order, Product, Showroom} from '@/services/generatedApi';
 
 import {API_URL} from './environment';
+import {readLastSms} from './readLastSms';
 
 /** A new customer who uses the API directly, for tests that do not need the app. */
 export class CustomerApi {
@@ -18,17 +19,10 @@ export class CustomerApi {
     return (await this.context.fetch(API_URL + path, options)).json();
   }
 
-  async readLastCode(): Promise<string> {
-    const {sms} = await this.sendRequest<{sms: Record<string, string>}>(
-      'GET',
-      '/dev/last-messages',
-    );
-    return sms[this.phone]?.match(/\d{6}/)?.[0] ?? '';
-  }
-
   async signIn(): Promise<void> {
     await this.sendRequest('POST', '/auth/request-code', {phone: this.phone});
-    const body = {phone: this.phone, code: await this.readLastCode()};
+    const smsText = await readLastSms(this.context, this.phone);
+    const body = {phone: this.phone, code: smsText.match(/\d{6}/)?.[0]};
     const {token} = await this.sendRequest<{token: string}>('POST', '/auth/verify', body);
     this.headers = {Authorization: `Bearer ${token}`};
   }

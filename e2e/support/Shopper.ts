@@ -2,7 +2,7 @@ import {randomInt} from 'node:crypto';
 
 import {expect, type Locator, type Page} from '@playwright/test';
 
-import {API_URL} from './environment';
+import {readLastSms} from './readLastSms';
 
 type TabName = 'Shop' | 'Bundles' | 'Inspire' | 'Cart' | 'Account';
 
@@ -61,18 +61,13 @@ export class Shopper {
     await this.getButton('Add to cart').click();
   }
 
-  async readLastSms(): Promise<string> {
-    const response = await this.page.request.get(`${API_URL}/dev/last-messages`);
-    return (await response.json()).sms[this.phone];
-  }
-
   /** Completes the Sign-in screen, which must be open. */
   async completeSignIn(): Promise<void> {
     await this.page.getByLabel('Mobile number').fill(this.phone.replace('+233', '0'));
     await this.getButton('Send code').click();
     const codeField = this.page.getByLabel('6-digit code');
     await expect(codeField).toBeAttached();
-    await codeField.fill(await this.readLastSms());
+    await codeField.fill(await readLastSms(this.page.request, this.phone));
     await expect(codeField).not.toBeAttached();
   }
 
